@@ -1,0 +1,23 @@
+import type { AppleSignIn } from './apple-sign-in/apple-sign-in';
+import type { Billing } from './billing/billing';
+import type { DateTimePickerComponent } from './date-time-picker/date-time-picker';
+import type { NetworkMonitor } from './network/network-monitor';
+import type { DatabaseStorage } from './storage/database-storage';
+import type { FileStorage } from './storage/file-storage';
+import type { KeyValueStorage } from './storage/key-value-storage';
+import type { TokenStorage } from './storage/token-storage';
+
+/** Everything that an entry point hands to the app. */
+export interface AppServices {
+  apiUrl: string;
+  databaseStorage: DatabaseStorage;
+  fileStorage: FileStorage;
+  keyValueStorage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  networkMonitor: NetworkMonitor;
+  billing: Billing;
+  /** `null` on Android. */
+  appleSignIn: AppleSignIn | null;
+  DateTimePicker: DateTimePickerComponent;
+  openSystemSettings(): Promise<void>;
+}
