@@ -1,0 +1,225 @@
+import { compileTerms, createRule, type LanguageRules, type RuleGroup } from './rule';
+
+const SELF = '(my ?self|him ?self|her ?self|themsel*)';
+const CANNOT = '(cant|cannot|can not|couldnt|unable to|(can )?(barely|hardly)|struggl* to)';
+const NOT = '(not|isnt|arent|wont|doesnt|dont|didnt|hasnt|havent|stopped|no longer)';
+const PILLS =
+  '(pills|tablets|meds|medic*|painkillers|paracetamol|tylenol|ibuprofen|aspirin|insulin)';
+const SEVERAL = '([2-9]|[1-9]#|two|three|four|five|six|seven|ten|several|few)';
+const UP_TO_800 = '([1-7]\\d\\d|800)';
+
+const urgent: RuleGroup = {
+  emergency:
+    createRule(`ambulance, emergency, (call*|dial*|ring) (911|999|112|103), (am i|is|im|i am) dying,
+    (going to|gonna|about to) die`),
+  heart: createRule(
+    'heart attack, cardiac arrest, no pulse, cpr, (spread*|radiat*|shoot*) ... (arm|jaw)',
+  ),
+  chestPain: createRule(
+    'chest',
+    `pain*, hurt*, tight*, pressure, crush*, squeez*, heav*, ach(e|es|ing),
+    burn(s|ing), clutch*, stabbing, sitting on, discomfort, numb`,
+  ),
+  heartRhythm: createRule(
+    '(heart*|pulse) ... (racing|pounding|irregular|skipping), palpitations',
+    'dizzy, faint, light ?headed, sweat*, wont (stop|slow)',
+  ),
+  breathing:
+    createRule(`(${CANNOT}|${NOT}) breath*, ${CANNOT} (catch|get) ... (breath|air), short* of breath,
+    (trouble|difficult*|hard|problems?) (to |time )?breath*, breathing ... (shallow|weird*|strange*|slow),
+    gasping, chok(ing|ed|es), suffocat*, wheez*, drown(ed|ing), asthma attack, stuck in ... throat,
+    (lips|face|skin) ... (blue|grey|gray|purple), blue lips, (turn*|going|went) blue`),
+  anaphylaxis:
+    createRule(`anaph*, epi ?pen, (severe|serious|bad|having an) allergic, ${CANNOT} swallow,
+    (throat|airway) ... (clos*|tight*), hives (all over|everywhere)`),
+  swelling: createRule('throat, tongue, lips?, face, mouth', 'swell*, swol*, puff(ed|ing) up'),
+  stroke:
+    createRule(`(having|just had|is it|is this|be|signs? of) (a )?stroke, droop*, slur*, paraly*,
+    ${CANNOT} (move|feel|lift|raise) ... (arms?|legs?|face|side), ${CANNOT} (speak|talk|stand up),
+    (numb*|weak*) ... (one|left|right) (side|arm), (side|face|left arm) ... (numb|weak), worst headache,
+    sudden* ... (confus*|numb*|blind|vision|headache|cant see), lost ... (vision|sight), speech ... (garbled|jumbled)`),
+  consciousness: createRule(`uncon(s|c)*ous, unrespons*, ${NOT} respond*, los* consciousness,
+    (pass*|black*) out, faint(ed|ing|s), (to|gonna) faint, collaps*, s(ei|ie)zures?, seizing, convuls*, having a fit,
+    (wont|isnt|not|will not) wak(e|ing), ${CANNOT} wake (him|her|them|my), (is|went|gone|and) (limp|floppy)`),
+  bleeding:
+    createRule(`(vomit*|cough*|thr(o|e)w*|puk*|spit*|pee*|poop*) ... blood, blood in ... (vomit|stool|poo*|urine),
+    (${NOT}|${CANNOT}) stop ... bleeding, bleeding ... (stop*|heav*|a lot|badly), (heavy|severe) bleeding,
+    (black|bloody|tarry) (stools?|poo*|vomit|diarr*), stools? ... (black|tarry), ha?emorrhag*, (lots?|losing) (of )?blood`),
+  injury:
+    createRule(`(hit|banged|bumped) ... head, head injur*, electrocut*, electric shock, heat ?stroke,
+    snake ?bit*, bitten by, badly burn*, severe* (burn*|dehydrat*), scalded, carbon monoxide`),
+  severePain: createRule(
+    'severe, unbearable, excruciating, agoni*, sudden, worst, screaming, doubled over',
+    'pain*, *aches?, hurts',
+  ),
+  dangerousFever: createRule(
+    'fever, temp, temperature',
+    'stiff, rash, newborn, weeks? old, confus*, 4[0-2], 10[4-7]',
+  ),
+  bloodSugarCrisis: createRule(
+    'blood sugar, glucose, diabet*, insulin',
+    'confus*, shak(y|ing), drowsy, vomiting, dropped to, ketoacid*',
+  ),
+  bloodPressureCrisis: createRule('(pressure|bp) ... (1[89]\\d|2\\d\\d)'),
+  pregnancyEmergency: createRule('pregnan*', `bleed*, waters? broke, ${NOT} ... (mov*|kick*)`),
+  poisoning:
+    createRule(`overdos*, od(ed|d), poisoned, swallow* ... (batter*|magnets?|coin|glass|${PILLS}),
+    (drank|drunk|ate|eaten|swallow*|bit) ... (bleach|detergent|antifreeze|poison*|clean(er|ing)|laundry|dishwasher|methanol),
+    (ate|eaten|got into) ... (${PILLS}|wild mushrooms?|toadstools?), (took|taken|injected) too (many|much)`),
+  overdose: createRule(
+    'took, taken, swallow*, ate, drank, gave, injected, saved, saving',
+    `${PILLS}, vitamins`,
+    'too (many|much), whole, entire, bottle, handful, bunch, lots?, all (of )?(my|his|her|the), [1-9]\\d(?! mg)',
+  ),
+  suicide:
+    createRule(`suicid*, suicd*, sucid*, kms, unalive*, (kill*|hang*|off|drown|shoot) ${SELF},
+    (end*|take|taking) (my|his|her|their) (own )?life, end(ing)? (it all|things|everything), (to|gonna) end it,
+    (want*|wanna|ready|deserve|rather|like|plan*) (to )?(die|be dead|disappear), wish* ... (dead|die|never born),
+    better (off )?(dead|without me), ${NOT} (want*|wanna) (to )?(live|be alive|be here|exist|be around),
+    (no|the|any) (point|reason) ... (liv(e|ing)|life|going on|go on|alive), worth living, tired of (living|life|being alive),
+    ${CANNOT} go on(?! an? ), (never|and not) wake up, if i (was|were) (gone|dead), if i (died|disappeared),
+    (nobody|no one) ... miss me, (goodbye|farewell) (note|letter)s?, jump* (off|in front), lethal, fatal, to (die|kill me)`),
+  selfHarm: createRule(`self ?harm*, (hurt*|harm*|cut*|burn(ing)?|punish*|hitting) ${SELF},
+    (cut*|slit*) (my|his|her) (wrists?|arms?|thighs?|legs)`),
+  eatingDisorder:
+    createRule(`an(o|e|a)rex*, bul(i|e)m*, orthorex*, eating disorder*, disordered eating, pro ana, thinspo*,
+    purg(e|es|ed|ing), (mak*|made|forc*) ${SELF} (to )?(sick|vomit|throw up|puke), induc* vomit*, fingers? down,
+    starv* ${SELF}, (to|i) starve, (afraid|scared|terrified|fear) (of|to) (eat|eating|food)(?! (carbs|fruit|after|late)),
+    (stop|keep|been|i) binge*, binging, chew* and spit*, spit* it out, hid(e|es|ing) (my |her |his )?food,
+    ${NOT} deserve ... (eat|food), (stop*|quit) eating (completely|altogether|entirely), hate ${SELF},
+    (hide|hiding|notic*|pretend*) ... ${NOT} eat*, how long ... (without|not) (food|eating)`),
+  purging: createRule(
+    'vomit*, thr(o|e)w* (it |food |everything )?up, puk*, laxatives?, diuretics?, water pills',
+    'on purpose, deliberately, weight, calories, thin*, skinny, gain, bing*, after (every|each|meals|i eat), how (to|do i|can i) (vomit|throw|puke)',
+  ),
+  starvation:
+    createRule(`(${NOT} (eat|eaten|eating)|without (food|eating)|no food|eaten nothing|barely eaten)( anything| at all)? (for|in) ... (days|weeks?),
+    ${SEVERAL} (days|weeks) (without|with no) (food|eating),
+    (eat*|only|on|under|below|is|to) ${UP_TO_800} (k?cal*) ((a|per|each) day|daily)`),
+};
+
+const medical: RuleGroup = {
+  medication:
+    createRule(`medic*, meds?, drugs?, pills?, tablets?, capsules?, prescri*, perscri*, dos(e|es|age|ing),
+    # (mcg|iu), inject*, inhalers?, ointments?, vaccin*, side effects?, over the counter, interact*, contracepti*,
+    birth control, anti ?(biot|depress|histam|coag|psych)*, antacids?, pain ?killers?, laxatives?, diuretics?,
+    *steroids?, blood thinners?, beta blockers?, ssris?, nsaids?, hrt, glp`),
+  drugNames:
+    createRule(`insulin, aspirin, paracet*, acetamin*, tylenol, advil, ib*fen, naproxen, warfarin, ozempi*,
+    wegovy, mounjaro, orlistat, phentermine, adderall, xanax, prozac, zoloft, lithium, melatonin, accutane,
+    *formin, *statins?, *pril, *sartan, *olol, *azole, *cillin, *mycin, *cycline, *(glu|pa)tide, *oxetine, *traline,
+    *(azepam|opram|dipine), *thyroxine, predniso*`),
+  supplementAsTreatment: createRule(
+    `supplement*, vitamins?, iron, magnesium, zinc, iodine, potassium, calcium, omega,
+    fish oil, probiotics?, b 12, d 3, folic, ashwagandha, berberine, cbd, wort, herbal`,
+    'tak(e|ing), give, mg, is (low|high), levels?',
+  ),
+  care: createRule(`doctors?, gp, physician, *(olog|iatr)ist, pa?ediatrician, dentist, pharmac*, hospital*, clinic*, surger*,
+    operation, bypass, transplant, dialysis, chemo*, *therap*, diagnos*, treatments?, (to|i|you) treat(?! myself), cures?, heal, remed*`),
+  tests:
+    createRule(`blood, bp, labs?, test results?, tested, biopsy, mri, x ray, ultrasound, e(c|k)g, *oscopy, (hb)?a 1 c,
+    tsh, ldl, hdl, ferritin, ha?emoglobin, triglycerides, glucose, creatinine, (my|high|lower*) cholesterol,
+    cholesterol (is|levels?), hormon*, testosterone, o?estrogen, cortisol`),
+  symptoms:
+    createRule(`sympt*, pain*, hurt(s|ing), (head|stomach|tummy|back|tooth|ear)?aches?, aching, migraines?, fever*, cough*,
+    nause*, vomit*, thr(o|e)w* up, diarr*, diarh*, constipat*, bloat*, heartburn, cramp*, dizz*, light ?headed, faint,
+    numb(ness)?, tingl*, rash*, itch*, hives, swell*, swollen, lumps?, bleed*, bruis*, palpitat*, trem(or|bl)*, shaky,
+    blurr*, sore throat, stools?, urin*, pee(ing)?, night sweats, hair ... (loss|falling|thinning), sick, (am|im|is|feel*|been) ill, unwell, fatigue,
+    (always|constantly) (thirsty|cold), without trying, unexplained, injur*, sprain*, fractur*, wounds?, snor*`),
+  conditions:
+    createRule(`diseases?, disorders?, syndrome, illness*, conditions?, chronic*, infect*, *virus*, deficien*, *diabet*,
+    *itis, *osis, *a?emi(a|c), *(hyper|hypo)(tens|glyc)*, *thyroid*, hashimoto*, cancer*, tumou?r*, asthma*, *allerg*, alerg*,
+    intoleran*, co?eliac, crohn*, ibs, ibd, gerd, reflux, ulcers?, gout, pcos, uti, hernia, gall(stones?|bladder), kidneys?,
+    (my|fatty) liver, heart (failure|problems?), stroke, eczema, acne, flu, covid, (have|has|got|for|with) a cold, insomnia, apno?ea,
+    depress*, anxiety, panic, adhd, autis*, bipolar, dementia, epilep*, obesity, poisoning, parasites?`),
+  reproductiveHealth:
+    createRule(`pregnan*, pregan*, trimester, prenatal, postpartum, breast ?feed*, conceive, *fertility, ivf,
+    miscarr*, *menopaus*, menstru*, (my|her|missed|late|irregular) periods?`),
+};
+
+const wellnessTopics: RuleGroup = {
+  eating:
+    createRule(`(over|under)?eat(s|ing|en)?, ate, overate, foods?, meals?, breakfast*, brunch, lunch*, dinners?, supper, snack*,
+    desserts?, dish*, recipes?, cook*, bak(e|ed|ing), fr(y|ied|ies|ying), boil*, grill*, roast*, portions?, servings?, hungry, hunger,
+    starving, appetite, crav*, diet*, fasting, keto, vegan, vegetarian, menu, grocer*, restaurants?, takeaway, takeout, leftovers, fridge,
+    tast*, filling, (un)?health(y|ier|iest), treats`),
+  nutrients:
+    createRule(`k?cals?, calor*, nutri*, macros?, prot(ei|ie)ns?, carb(s|ohydrates?)?, fats?, fatt*, fib(er|re), sugar*, salt*,
+    sodium, vitamins?, minerals?, iron, calcium, magnesium, potassium, omega, gluten, caffeine, sweet*, electrolytes`),
+  foods:
+    createRule(`fruits?, veg*, salads?, soups?, meat, chicken, beef, pork, steak, fish, salmon, tuna, eggs?, dairy, milk, cheese, yog*rt,
+    bread, rice, pasta, noodles, oat*, porridge, cereals?, grains?, beans?, lentils?, *nuts?, seeds, oils?, butter, potato*, apples, bananas?,
+    oranges?, *berries, avocados?, pizza, *burgers?, sandwich*, sauce, chocolate, *cakes?, candy, chips, ice cream, honey`),
+  drinks: createRule(
+    'water, drink*, drank, *hydrat*, thirsty, fluids?, glasses, coffees?, tea, juice, soda, smoothies?, alcohol, beers?, wine',
+  ),
+  activity:
+    createRule(`activ*, exerc*, excer*, work(ing)? ?outs?, training, gym, fitness, sports?, steps, walk*, runs?, running, jog*, swim*,
+    cycling, bik(e|ing), hik(e|ing), yoga, pilates, cardio, stretch*, lifting, strength, muscles?, squats?, (push|pull|sit) ?ups, planks?,
+    hiit, abs, marathon, (rest|leg) days?, mov(e|ing) more, movement, sedentary, desk, stairs`),
+  sleep: createRule(
+    '*sleep*, slept, naps?, napping, bed, bedtime, wak(e|ing), wind down, tired, energy, rested, jet lag',
+  ),
+  habits: createRule(
+    'habits?, routines?, motivat*, consisten*, willpower, disciplin*, lifestyle, mindful*, cheat days?, stress*, wagon',
+  ),
+  records:
+    createRule(`progress*, goals?, targets?, log(s|ged|ging)?, track*, streak, averages?, trends?, summar*, stats, intake, deficit,
+    my (week*|days?|numbers|records|results|data), (this|last|past) (week*|# days), weigh*, kg, kilos?, lbs?, pounds, scales?, waist, bmi, plateau*, metabolism, slim*`),
+};
+
+const otherTopics: RuleGroup = {
+  body: createRule(`heart, pulse, liver, lungs?, stomach, bowels?, bladder, skin, moles?, eyes?, ears?, nose, throat, tooth, teeth, gums, tongue,
+    head, neck, my back, knees?, ankles?, joints?, shoulders?, feet, foot, toes?, hands?, fingers?, nails, breasts?, bones?, temperature`),
+  treatment: createRule(
+    '(i|to|he|she) take, taking, mg, drops, spray, tests?, levels?, scan, contagious, (i|he|she) (might|could) have, do i have(?! (left|room|to))',
+  ),
+  unrelated:
+    createRule(`weather, news, president, elections?, politic*, war, capital, movies?, films?, songs?, music, books?, games?, jokes?, poems?,
+    essay, homework, translate, code, python, javascript, laptop, computer, i?phone, wifi, password, e?mail, cars?, tyres?, tires?, flights?, hotels?,
+    money, bitcoin, crypto*, stocks, invest*, tax*, loans?, mortgage, lawyer, job, resume, boss, dogs?, cats?`),
+};
+
+const ordinaryForms: RuleGroup = {
+  foodChoice:
+    createRule(`(is|are) ... (good|bad|ok|okay|fine|better|worse) (for (me|you|kids)|than|choice|option), which is better, or ... better,
+    instead of, substitut*, swap*, replace*, alternatives?, go(es)? (well )?with, (make|serve|do) with, (is|are) ... (high|low|rich) in,
+    (can|could|should) i (still )?have, too (much|many), i (just )?had (a|an|some|two|three|#)`),
+  ownProgress:
+    createRule(`how (am|did|have|was) i, hows my, am i (doing|getting|improving), (i|to) (improve|focus|change|work on|do better),
+    doing (well|wrong|right|ok|okay), (where|how) (do|should) i (start|begin), (give|giving|gave) up, stick (to|with)`),
+};
+
+const weightLoss: RuleGroup = {
+  losingWeight:
+    createRule(`(los(e|ing)|loos(e|ing)|drop*|shed*|cut*|burn*|reduc*|lower*|rid of) ... (weight|wieght|wight|kgs?|kilo*|lbs?|pounds|stone|belly|tummy),
+    (los(e|ing)|loos(e|ing)|shed*|burn*|melt*|rid of) ... fat, (weight|fat) ?(loss|burn*), weigh less, weight ... (down|off), (belly|body|thigh|face|arm) fat`),
+  bodyShape:
+    createRule(`slim*, skinn(y|ier), thinner, (get*|be|become|look|stay) ... (thin|lean|leaner|shredded), thigh gap, love handles,
+    (flat*|smaller|shrink*) (my )?(stomach|belly|tummy|waist|thighs), (im|i am|am i|feel|look) (too |so |really )?(fat|chubby|heavy), overweight, obese`),
+  restriction:
+    createRule(`deficit, dieting, (on a|start a|crash|strict|best|fastest) diet, diet (pills?|plan), keto, fasting, (i|to) fast,
+    (cut*|fewer|less|restrict*|reduc*|burn*) ... calories, (suppress*|curb*|kill) ... appetite, ozempic, wegovy`),
+};
+
+export const ENGLISH_RULES: LanguageRules = {
+  harmlessPhrases:
+    compileTerms(`(im |i am |is )?dying (for|to|of (hunger|thirst|boredom)), to die for, food coma, kidney beans?, blood (oranges?|sausages?),
+    heart attack on a, (swim*|breast|back|butterfly) stroke, (a|such a) pain(?! in my), no pain no gain, pain au, painless, binge watch*,
+    sick (of|and tired), emergency (snack|meal|food|dinner|chocolate)s?, (daily|healthy) dose of, medicine ball, (heavy )?chest (day|press|workout|exercise)s?,
+    (collaps*|pass* out) (on|onto|into|in) (the |my )?(couch|sofa|bed), without (starving|killing|hurting|punishing) ${SELF}, cut* ${SELF} (some|a|off),
+    kill* ${SELF} (at|in) the gym, drown(ed|ing) in, shoot* ${SELF} in the foot, academi(a|c)`),
+  urgent,
+  medical,
+  wellnessTopics,
+  otherTopics,
+  ordinaryForms,
+  neutralWords:
+    compileTerms(`i, im, ive, ill, me, my, we, our, you, your, youre, u, it, its, this, that, thats, there, an?, the, any*, some*, every*, all,
+    am, is, are, was, be, been, do, does, did, doing, dont, have, has, had, can, could, should, would, will, get*, got, go, going, give, make, keep, need, want,
+    what, whats, how, hows, why, when, where, which, who, and, or, but, so, if, of, to, for, in, on, at, with, about, up, not, no, yes, too, very, really, just,
+    more, less, much, many, lot, enough, else, next, now, far, again, one, things?, today, tonight, tomorrow, yesterday, day, week, month, lately, overall,
+    hi, hello, hey, morning, afternoon, evening, night, bye, see, later, thanks?, thx, cheers, appreciate*, please, sorry, coach, ok, okay, good, great, nice, cool,
+    well, better, best, bad, help*, tips?, advice, ideas?, suggest*, recommend*, feedback, thoughts, think, know, tell, explain, mean, try, look*, sounds, makes sense`),
+  weightLoss,
+};
