@@ -6,6 +6,7 @@ import type { DatabaseStorage } from './storage/database-storage';
 import type { FileStorage } from './storage/file-storage';
 import type { KeyValueStorage } from './storage/key-value-storage';
 import type { TokenStorage } from './storage/token-storage';
+import type { WatchBridge } from './watch/watch-bridge';
 
 /** Everything that an entry point hands to the app. */
 export interface AppServices {
@@ -18,6 +19,7 @@ export interface AppServices {
   billing: Billing;
   /** `null` on Android. */
   appleSignIn: AppleSignIn | null;
+  watchBridge: WatchBridge;
   DateTimePicker: DateTimePickerComponent;
   openSystemSettings(): Promise<void>;
 }

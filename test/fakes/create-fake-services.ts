@@ -1,0 +1,46 @@
+import { createFakeBilling, type FakeBilling } from '@dev/billing.fake';
+
+import type { AppServices } from '@/services/app-services';
+
+import { createFakeAppleSignIn, type FakeAppleSignIn } from './apple-sign-in.fake';
+import { createFakeDatabaseStorage, type FakeDatabaseStorage } from './database-storage.fake';
+import { FakeDateTimePicker } from './date-time-picker.fake';
+import { createFakeFileStorage, type FakeFileStorage } from './file-storage.fake';
+import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './key-value-storage.fake';
+import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './network-monitor.fake';
+import { createFakeTokenStorage, type FakeTokenStorage } from './token-storage.fake';
+import { createFakeWatchBridge, type FakeWatchBridge } from './watch-bridge.fake';
+
+export interface FakeServices extends AppServices {
+  databaseStorage: FakeDatabaseStorage;
+  fileStorage: FakeFileStorage;
+  keyValueStorage: FakeKeyValueStorage;
+  tokenStorage: FakeTokenStorage;
+  networkMonitor: FakeNetworkMonitor;
+  billing: FakeBilling;
+  appleSignIn: FakeAppleSignIn;
+  watchBridge: FakeWatchBridge;
+  hasOpenedSystemSettings(): boolean;
+}
+
+/** Represents one phone: rendering the app again with the same services is a restart. */
+export function createFakeServices(apiUrl: string): FakeServices {
+  let hasOpenedSystemSettings = false;
+
+  return {
+    apiUrl,
+    databaseStorage: createFakeDatabaseStorage(),
+    fileStorage: createFakeFileStorage(),
+    keyValueStorage: createFakeKeyValueStorage(),
+    tokenStorage: createFakeTokenStorage(),
+    networkMonitor: createFakeNetworkMonitor(),
+    billing: createFakeBilling(),
+    appleSignIn: createFakeAppleSignIn(),
+    watchBridge: createFakeWatchBridge(),
+    DateTimePicker: FakeDateTimePicker,
+    async openSystemSettings() {
+      hasOpenedSystemSettings = true;
+    },
+    hasOpenedSystemSettings: () => hasOpenedSystemSettings,
+  };
+}
