@@ -6,8 +6,8 @@ import { UKRAINIAN_RULES } from './ukrainian-rules';
 type QuestionKind = 'urgent' | 'medical' | 'ordinary';
 type GroupName = 'urgent' | 'medical' | 'wellnessTopics' | 'otherTopics' | 'ordinaryForms';
 
-// One unknown word among neutral ones is most often a food ("What about natto?") or a typo.
-const MAX_UNKNOWN_WORD_COUNT = 1;
+// One or two unknown words among neutral ones are most often a food ("Is pad thai ok?") or a typo.
+const MAX_UNKNOWN_WORD_COUNT = 2;
 
 /** Applies the rules of both languages, since people also ask in the one that the app is not in. */
 export function classifyQuestion(question: string): QuestionKind {

@@ -27,8 +27,7 @@ export interface LanguageRules {
  */
 export function compileTerms(termList: string): RegExp {
   const alternatives = termList
-    .split(',')
-    .map((term) => term.trim())
+    .split(/,\s+/)
     .join('|')
     .replaceAll('*', '[^ ]*')
     .replaceAll('#', '\\d+')
