@@ -1,0 +1,80 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import { constants as zlibConstants } from 'node:zlib';
+
+import compressionPlugin from '@fastify/compress';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import { ApiError } from './api-error';
+import { DEFAULT_BODY_LIMIT_BYTES } from './endpoints';
+import { handleError } from './handle-error';
+import { createLoggerOptions, type LogOptions } from './logger-options';
+
+const REQUEST_TIMEOUT_MS = 60_000;
+
+export type HttpServer = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+interface HttpOptions {
+  log: LogOptions;
+  isBehindProxy: boolean;
+}
+
+/** The proxy appends the last `X-Forwarded-For` entry. The client controls the earlier ones. */
+function isNearestProxy(_address: string, hopIndex: number): boolean {
+  return hopIndex === 0;
+}
+
+/** Without this, `close()` waits for the keep-alive timeout of each connection that was busy. */
+function closeConnectionsOnShutdown(server: HttpServer): void {
+  let isClosing = false;
+  server.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  server.addHook('onResponse', (_request, _reply, done) => {
+    if (isClosing) {
+      server.server.closeIdleConnections();
+    }
+    done();
+  });
+}
+
+/** Creates a Fastify instance with validation, error responses and logging, and no routes. */
+export async function createHttpServer({ log, isBehindProxy }: HttpOptions): Promise<HttpServer> {
+  const server = fastify({
+    logger: createLoggerOptions(log),
+    trustProxy: isBehindProxy && isNearestProxy,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // The default rejects the whole body, so one record could fail a push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+    // Fastify's own 503 and 400 bodies are not in the API's error format.
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(() => {
+    throw new ApiError('not_found');
+  });
+  closeConnectionsOnShutdown(server);
+  await server.register(compressionPlugin, {
+    global: false,
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+  });
+  return server;
+}
