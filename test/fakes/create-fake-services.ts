@@ -5,10 +5,14 @@ import type { AppServices } from '@/services/app-services';
 import { createFakeAppleSignIn, type FakeAppleSignIn } from './apple-sign-in.fake';
 import { createFakeDatabaseStorage, type FakeDatabaseStorage } from './database-storage.fake';
 import { FakeDateTimePicker } from './date-time-picker.fake';
+import { createFakeFileExporter, type FakeFileExporter } from './file-exporter.fake';
 import { createFakeFileStorage, type FakeFileStorage } from './file-storage.fake';
+import { createFakeHealthReader, type FakeHealthReader } from './health-reader.fake';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './key-value-storage.fake';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './network-monitor.fake';
+import { createFakePhotoPicker, type FakePhotoPicker } from './photo-picker.fake';
 import { createFakeTokenStorage, type FakeTokenStorage } from './token-storage.fake';
+import { createFakeVoiceInput, type FakeVoiceInput } from './voice-input.fake';
 import { createFakeWatchBridge, type FakeWatchBridge } from './watch-bridge.fake';
 
 export interface FakeServices extends AppServices {
@@ -19,6 +23,10 @@ export interface FakeServices extends AppServices {
   networkMonitor: FakeNetworkMonitor;
   billing: FakeBilling;
   appleSignIn: FakeAppleSignIn;
+  photoPicker: FakePhotoPicker;
+  voiceInput: FakeVoiceInput;
+  healthReader: FakeHealthReader;
+  fileExporter: FakeFileExporter;
   watchBridge: FakeWatchBridge;
   hasOpenedSystemSettings(): boolean;
 }
@@ -36,6 +44,10 @@ export function createFakeServices(apiUrl: string): FakeServices {
     networkMonitor: createFakeNetworkMonitor(),
     billing: createFakeBilling(),
     appleSignIn: createFakeAppleSignIn(),
+    photoPicker: createFakePhotoPicker(),
+    voiceInput: createFakeVoiceInput(),
+    healthReader: createFakeHealthReader(),
+    fileExporter: createFakeFileExporter(),
     watchBridge: createFakeWatchBridge(),
     DateTimePicker: FakeDateTimePicker,
     async openSystemSettings() {

@@ -5,11 +5,14 @@ export const FAKE_FILE_BASE64 = '/9j/4AAQSkZJRgABAQAAAQABAAD/2Q==';
 
 export interface FakeFileStorage extends FileStorage {
   listPaths(): string[];
+  listDeletedTemporaryUris(): string[];
   /** Simulates a full disk. */
   setWritesFailing(isFailing: boolean): void;
 }
 
 export function createFakeFileStorage(): FakeFileStorage {
+  const deletedTemporaryUris: string[] = [];
+  const movedTemporaryUris: string[] = [];
   let paths: string[] = [];
   let areWritesFailing = false;
 
@@ -18,6 +21,10 @@ export function createFakeFileStorage(): FakeFileStorage {
       if (areWritesFailing) {
         throw new Error('No space left on device');
       }
+      if ([...movedTemporaryUris, ...deletedTemporaryUris].includes(temporaryUri)) {
+        throw new Error(`No file exists at temporaryUri "${temporaryUri}"`);
+      }
+      movedTemporaryUris.push(temporaryUri);
       const path = `accounts/${accountId}/${temporaryUri.split('/').at(-1)}`;
       paths.push(path);
       return path;
@@ -27,10 +34,14 @@ export function createFakeFileStorage(): FakeFileStorage {
     async deleteFile(deletedPath) {
       paths = paths.filter((path) => path !== deletedPath);
     },
+    async deleteTemporaryFile(temporaryUri) {
+      deletedTemporaryUris.push(temporaryUri);
+    },
     async deleteAccountFiles(accountId) {
       paths = paths.filter((path) => !path.startsWith(`accounts/${accountId}/`));
     },
     listPaths: () => [...paths],
+    listDeletedTemporaryUris: () => [...deletedTemporaryUris],
     setWritesFailing(isFailing) {
       areWritesFailing = isFailing;
     },

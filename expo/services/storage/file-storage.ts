@@ -7,5 +7,8 @@ export interface FileStorage {
   readBase64(path: string): Promise<string | null>;
   /** A missing file is no error. */
   deleteFile(path: string): Promise<void>;
+  /** Deletes a photo or a recording that was not imported. A missing file is no error. */
+  deleteTemporaryFile(temporaryUri: string): Promise<void>;
+  /** Also deletes every export and every temporary photo and recording. */
   deleteAccountFiles(accountId: string): Promise<void>;
 }
