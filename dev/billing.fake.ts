@@ -7,6 +7,8 @@ import {
   type PlanOffer,
 } from '@/services/billing/billing';
 
+import { createDevReceipt } from './server/dev-receipt';
+
 type BillingOutcome = 'success' | 'cancel' | 'failure' | 'unavailable';
 
 export interface FakeBilling extends Billing {
@@ -25,7 +27,7 @@ const MONTH_COUNT_BY_PERIOD = { month: 1, year: 12 };
 
 function createProEntitlement(expiryDate: Date): Entitlement {
   const subscription = { plan: 'pro', expiresAt: expiryDate.toISOString() } as const;
-  return { ...subscription, receipt: JSON.stringify(subscription) };
+  return { ...subscription, receipt: createDevReceipt(subscription) };
 }
 
 export function createFakeBilling(): FakeBilling {

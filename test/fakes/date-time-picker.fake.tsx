@@ -7,8 +7,8 @@ import { Button, TextInput, View } from 'react-native';
 
 import type { DateTimePickerProps } from '@/services/date-time-picker/date-time-picker';
 
-const FIELD_LABELS = { date: 'Picked date', time: 'Picked time' };
-const FIELD_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+export const FIELD_LABELS = { date: 'Picked date', time: 'Picked time' };
+export const FIELD_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 function PickerForm(props: DateTimePickerProps): ReactNode {
   const { mode, value, maximumDate } = props;

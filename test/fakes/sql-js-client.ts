@@ -4,7 +4,10 @@ import type { Database, SqlValue, Statement } from 'sql.js';
 import type { SqliteClient } from '@/services/storage/database-storage';
 
 /** Adapts sql.js to the part of expo-sqlite's API that drizzle's driver calls. */
-export function createSqlJsClient(database: Database): SqliteClient {
+export function createSqlJsClient(
+  database: Database,
+  onExecuted?: (sql: string, params: SqlValue[]) => void,
+): SqliteClient {
   function executeQuery<Row>(
     sql: string,
     params: SqlValue[],
@@ -19,6 +22,7 @@ export function createSqlJsClient(database: Database): SqliteClient {
     } finally {
       statement.free();
     }
+    onExecuted?.(sql, params);
     return {
       changes: database.getRowsModified(),
       getAllSync: () => rows,

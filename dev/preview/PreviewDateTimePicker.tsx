@@ -1,0 +1,48 @@
+import { toLocalDate } from '@miska/core/calendar/local-date';
+import { FIELD_FORMATS, FIELD_LABELS } from '@test/fakes/date-time-picker.fake';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import type { CSSProperties, ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+import { lightColors } from '@/design-system/colors';
+import type { DateTimePickerProps } from '@/services/date-time-picker/date-time-picker';
+
+/** The browser's own date or time input in place of the phone's picker. */
+export function PreviewDateTimePicker(props: DateTimePickerProps): ReactNode {
+  const { mode, value, maximumDate } = props;
+
+  function submitValue(formData: FormData): void {
+    props.onConfirm(parse(String(formData.get(mode)), FIELD_FORMATS[mode], value));
+  }
+
+  return (
+    <Modal transparent visible={props.isVisible} onRequestClose={props.onCancel}>
+      <div style={styles.backdrop}>
+        <form action={submitValue} style={styles.form}>
+          <input
+            required
+            type={mode}
+            name={mode}
+            aria-label={FIELD_LABELS[mode]}
+            defaultValue={format(value, FIELD_FORMATS[mode])}
+            max={mode === 'date' && maximumDate ? toLocalDate(maximumDate) : undefined}
+            style={styles.control}
+          />
+          <button type="submit" style={styles.control}>
+            {props.confirmLabel}
+          </button>
+          <button type="button" onClick={props.onCancel} style={styles.control}>
+            {props.cancelLabel}
+          </button>
+        </form>
+      </div>
+    </Modal>
+  );
+}
+
+const styles = {
+  backdrop: { display: 'grid', flex: 1, alignItems: 'end', background: lightColors.scrim },
+  form: { display: 'grid', gap: 8, padding: 16, background: lightColors.card },
+  control: { minHeight: 44, fontSize: 17 },
+} satisfies Record<string, CSSProperties>;
