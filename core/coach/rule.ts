@@ -27,6 +27,7 @@ export interface LanguageRules {
  */
 export function compileTerms(termList: string): RegExp {
   const alternatives = termList
+    .trim()
     .split(/,\s+/)
     .join('|')
     .replaceAll('*', '[^ ]*')
