@@ -14,6 +14,7 @@ import { createHttpServer, type HttpServer } from './http/http-server';
 import type { LogOptions } from './http/logger-options';
 import { createRateLimiters, DEFAULT_RATE_LIMITS, type RateLimits } from './http/rate-limiters';
 import type { Mailer } from './mail/mailer';
+import { registerSyncRoutes } from './sync/sync-routes';
 
 export interface ServerOptions {
   database: Database;
@@ -55,5 +56,6 @@ export async function buildServer({
   registerAccountRoutes(server, dependencies);
   registerBillingRoutes(server, dependencies);
   registerAiRoutes(server, dependencies);
+  registerSyncRoutes(server, database);
   return server;
 }

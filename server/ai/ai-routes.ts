@@ -7,6 +7,7 @@ import { ApiError } from '../http/api-error';
 import { ENDPOINTS } from '../http/endpoints';
 import type { HttpServer } from '../http/http-server';
 import type { RateLimiters } from '../http/rate-limiters';
+import { answerCoachQuestion } from './coach';
 import type { Llm } from './llm';
 import { runAiAction } from './run-ai-action';
 
@@ -36,5 +37,13 @@ export function registerAiRoutes(server: HttpServer, dependencies: Dependencies)
         }
         return { items };
       }),
+  });
+
+  server.route({
+    ...ENDPOINTS.askCoach,
+    handler: (request, reply) =>
+      runAiAction(dependencies, getSession(request).account.id, () =>
+        answerCoachQuestion(llm, request.body, createDisconnectSignal(reply.raw)),
+      ),
   });
 }

@@ -1,7 +1,7 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import { constants as zlibConstants } from 'node:zlib';
 
-import compressionPlugin from '@fastify/compress';
+import compressionPlugin, { type FastifyCompressOptions } from '@fastify/compress';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   serializerCompiler,
@@ -15,6 +15,20 @@ import { handleError } from './handle-error';
 import { createLoggerOptions, type LogOptions } from './logger-options';
 
 const REQUEST_TIMEOUT_MS = 60_000;
+
+/** Holds a typical compressed page. Each further chunk is a round trip to the thread pool. */
+const COMPRESSION_CHUNK_BYTES = 256 * 1024;
+
+/** The fastest levels. A route opts in with `reply.compress`; request bodies are never inflated. */
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  global: false,
+  encodings: ['br', 'gzip'],
+  brotliOptions: {
+    chunkSize: COMPRESSION_CHUNK_BYTES,
+    params: { [zlibConstants.BROTLI_PARAM_QUALITY]: zlibConstants.BROTLI_MIN_QUALITY },
+  },
+  zlibOptions: { chunkSize: COMPRESSION_CHUNK_BYTES, level: zlibConstants.Z_BEST_SPEED },
+};
 
 export type HttpServer = FastifyInstance<
   Server,
@@ -70,11 +84,6 @@ export async function createHttpServer({ log, isBehindProxy }: HttpOptions): Pro
     throw new ApiError('not_found');
   });
   closeConnectionsOnShutdown(server);
-  await server.register(compressionPlugin, {
-    global: false,
-    encodings: ['br', 'gzip'],
-    brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
-  });
+  await server.register(compressionPlugin, COMPRESSION_OPTIONS);
   return server;
 }
