@@ -1,7 +1,6 @@
 import { toLocalDate } from '@miska/core/calendar/local-date';
-import { FIELD_FORMATS, FIELD_LABELS } from '@test/fakes/date-time-picker.fake';
-import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
+import { FIELD_LABELS, formatFields } from '@test/fakes/date-time-picker.fake';
+import { parseISO } from 'date-fns/parseISO';
 import type { CSSProperties, ReactNode } from 'react';
 import { Modal } from 'react-native';
 
@@ -11,9 +10,11 @@ import type { DateTimePickerProps } from '@/services/date-time-picker/date-time-
 /** The browser's own date or time input in place of the phone's picker. */
 export function PreviewDateTimePicker(props: DateTimePickerProps): ReactNode {
   const { mode, value, maximumDate } = props;
+  const initialFields = formatFields(value);
 
   function submitValue(formData: FormData): void {
-    props.onConfirm(parse(String(formData.get(mode)), FIELD_FORMATS[mode], value));
+    const { date, time } = { ...initialFields, [mode]: formData.get(mode) };
+    props.onConfirm(parseISO(`${date}T${time}`));
   }
 
   return (
@@ -25,7 +26,7 @@ export function PreviewDateTimePicker(props: DateTimePickerProps): ReactNode {
             type={mode}
             name={mode}
             aria-label={FIELD_LABELS[mode]}
-            defaultValue={format(value, FIELD_FORMATS[mode])}
+            defaultValue={initialFields[mode]}
             max={mode === 'date' && maximumDate ? toLocalDate(maximumDate) : undefined}
             style={styles.control}
           />

@@ -8,14 +8,14 @@ import { Button, TextInput, View } from 'react-native';
 import type { DateTimePickerProps } from '@/services/date-time-picker/date-time-picker';
 
 export const FIELD_LABELS = { date: 'Picked date', time: 'Picked time' };
-export const FIELD_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
+export function formatFields(value: Date): { date: string; time: string } {
+  return { date: format(value, 'yyyy-MM-dd'), time: format(value, 'HH:mm') };
+}
 
 function PickerForm(props: DateTimePickerProps): ReactNode {
   const { mode, value, maximumDate } = props;
-  const [fields, setFields] = useState({
-    date: format(value, FIELD_FORMATS.date),
-    time: format(value, FIELD_FORMATS.time),
-  });
+  const [fields, setFields] = useState(formatFields(value));
   const typedValue = parseISO(`${fields.date}T${fields.time}`);
 
   return (

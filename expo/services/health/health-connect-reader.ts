@@ -2,6 +2,7 @@ import type { DateRange } from '@miska/core/calendar/local-date';
 import { type DailyTotal, mapSamplesToDays } from '@miska/core/health/health-daily';
 import { getQueryInterval, getSleepQueryInterval } from '@miska/core/health/query-interval';
 import type { TimeInterval } from '@miska/core/health/sleep';
+import { parseISO } from 'date-fns/parseISO';
 import { AppState } from 'react-native';
 import {
   aggregateGroupByPeriod,
@@ -57,7 +58,7 @@ async function readDailyTotals<Type extends 'Steps' | 'ActiveCaloriesBurned'>(
   });
   // `startTime` is a local time with no offset, and a day with no data has the value 0.
   return groups
-    .map(({ startTime, result }) => ({ dayStart: new Date(startTime), value: getValue(result) }))
+    .map(({ startTime, result }) => ({ dayStart: parseISO(startTime), value: getValue(result) }))
     .filter(({ value }) => value > 0);
 }
 
