@@ -13,8 +13,8 @@ export function PreviewDateTimePicker(props: DateTimePickerProps): ReactNode {
   const initialFields = formatFields(value);
 
   function submitValue(formData: FormData): void {
-    const { date, time } = { ...initialFields, [mode]: formData.get(mode) };
-    props.onConfirm(parseISO(`${date}T${time}`));
+    const fields = { ...initialFields, [mode]: formData.get(mode) };
+    props.onConfirm(parseISO(`${fields.date}T${fields.time}`));
   }
 
   return (
