@@ -36,3 +36,11 @@ export type ProfileData = z.infer<typeof profileDataSchema>;
 export interface Profile extends ProfileData {
   id: string;
 }
+
+/** The first profile stands in for an active one that was deleted or has not been pulled yet. */
+export function findActiveProfile(
+  profiles: readonly Profile[],
+  activeProfileId: string | null,
+): Profile | undefined {
+  return profiles.find((profile) => profile.id === activeProfileId) ?? profiles[0];
+}

@@ -1,4 +1,4 @@
-import { type DateRange, listDates, type LocalDate } from '../calendar/local-date';
+import type { LocalDate } from '../calendar/local-date';
 import type { MealData } from '../meals/meal';
 import { type Nutrients, sumNutrients } from '../meals/nutrients';
 import { getTargetsOnDate, type GoalData, type GoalTargets } from '../profiles/goal';
@@ -13,7 +13,7 @@ export interface DailySummary extends Nutrients {
   targets: GoalTargets;
 }
 
-interface ProfileRecords {
+export interface ProfileRecords {
   savedMeals: readonly Pick<MealData, 'localDate' | 'items'>[];
   waterEntries: readonly Pick<WaterEntryData, 'localDate' | 'ml'>[];
   /** In ascending `effectiveDate` order. */
@@ -31,8 +31,4 @@ export function summarizeDay(records: ProfileRecords, date: LocalDate): DailySum
     waterEntryCount: waterEntries.length,
     targets: getTargetsOnDate(records.goals, date),
   };
-}
-
-export function summarizeDays(records: ProfileRecords, range: DateRange): DailySummary[] {
-  return listDates(range).map((date) => summarizeDay(records, date));
 }
