@@ -22,6 +22,7 @@ export const lightColors = {
   withinGoal: '#52864B',
   overGoal: '#A87414',
   farOverGoal: '#A8645E',
+  ringOverlap: '#0000004D',
   scrim: '#1C1C1A66',
 };
 
@@ -49,5 +50,6 @@ export const darkColors: Colors = {
   withinGoal: '#8EBB87',
   overGoal: '#EBB44A',
   farOverGoal: '#D18076',
+  ringOverlap: '#00000059',
   scrim: '#000000A6',
 };
