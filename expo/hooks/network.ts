@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { useRuntime } from '@/providers/contexts';
+
+export function useIsConnected(): boolean {
+  const { networkMonitor } = useRuntime().services;
+  return useSyncExternalStore(networkMonitor.subscribe, networkMonitor.isConnected);
+}

@@ -1,0 +1,51 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+
+import type { DatabaseChange, Resource } from '@/db/database';
+import { deleteExpiredFiles } from '@/use-cases/delete-expired-files';
+import type { Session } from '@/use-cases/open-session';
+import { publishSnapshot } from '@/use-cases/publish-snapshot';
+import { receiveWatchMessages } from '@/use-cases/receive-watch-messages';
+
+import { runInBackground } from './run-in-background';
+
+const SYNCED_RESOURCES: Resource[] = [
+  'account',
+  'profile',
+  'goal',
+  'meal',
+  'waterEntry',
+  'measurement',
+];
+const SNAPSHOT_RESOURCES: Resource[] = ['profile', 'goal', 'meal', 'waterEntry', 'watchReceipt'];
+const RESOURCES_WITH_FILES: Resource[] = ['meal', 'draft'];
+
+function isAnyChanged(change: DatabaseChange, resources: readonly Resource[]): boolean {
+  return resources.some((resource) => change.resources.includes(resource));
+}
+
+function invalidateQueries(queryClient: QueryClient, change: DatabaseChange): void {
+  const predicate = (query: Query): boolean => isAnyChanged(change, query.meta?.resources ?? []);
+  // A screen that mounts later must not start from an outdated result.
+  queryClient.removeQueries({ predicate, type: 'inactive' });
+  void queryClient.invalidateQueries({ predicate });
+}
+
+/** The one subscriber to committed writes. No screen refreshes a query or requests a sync itself. */
+export function subscribeToChanges(session: Session, queryClient: QueryClient): () => void {
+  return session.database.subscribe((change) => {
+    invalidateQueries(queryClient, change);
+    if (change.origin === 'local' && isAnyChanged(change, SYNCED_RESOURCES)) {
+      void session.syncScheduler.requestSync();
+    }
+    if (isAnyChanged(change, RESOURCES_WITH_FILES)) {
+      runInBackground(deleteExpiredFiles, session);
+    }
+    // Watch messages wait for the end of the first pull.
+    if (isAnyChanged(change, ['syncState'])) {
+      runInBackground(receiveWatchMessages, session);
+    }
+    if (isAnyChanged(change, SNAPSHOT_RESOURCES)) {
+      runInBackground(publishSnapshot, session);
+    }
+  });
+}

@@ -1,0 +1,41 @@
+import type { Meal } from '@miska/core/meals/meal';
+
+import { findMeal, saveMeal } from '@/db/meals';
+
+import type { Session } from './open-session';
+import { runAiAction } from './run-ai-action';
+
+export class MissingPhotoError extends Error {
+  constructor(path: string) {
+    super(`Photo file ${path} is missing and the draft has no inputText`);
+  }
+}
+
+async function readPhoto({ services }: Session, draft: Meal): Promise<string | undefined> {
+  if (draft.photoUri === null) {
+    return undefined;
+  }
+  const photoBase64 = await services.fileStorage.readBase64(draft.photoUri);
+  if (photoBase64 === null && draft.inputText === null) {
+    throw new MissingPhotoError(draft.photoUri);
+  }
+  return photoBase64 ?? undefined;
+}
+
+/** Costs one AI action, and stores the estimated items on the draft. */
+export async function estimateDraft(session: Session, draft: Meal): Promise<void> {
+  const { api, database, preferencesStore } = session;
+  const request = {
+    language: preferencesStore.getState().language,
+    text: draft.inputText ?? undefined,
+    photoBase64: await readPhoto(session, draft),
+  };
+  const estimate = await runAiAction(session, () => api.estimateMeal(request));
+
+  // The draft can have been saved or discarded while the request was pending.
+  const currentDraft = findMeal(database, draft.id);
+  if (currentDraft?.status === 'pendingReview') {
+    const items = estimate.items.map((item) => ({ ...item, id: database.createId() }));
+    saveMeal(database, { ...currentDraft, items, aiEstimated: true });
+  }
+}
