@@ -1,0 +1,1 @@
+export { LogMealScreen as default } from '@/components/log-meal/LogMealScreen';

@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConsentDetails } from '@/components/ai/ConsentDetails';
+import { Card } from '@/design-system/Card';
+import { ListSection } from '@/design-system/ListSection';
+import { SwitchRow } from '@/design-system/SwitchRow';
+import { usePreference, useSetPreferences } from '@/hooks/preferences';
+
+import { StepLayout } from './StepLayout';
+
+export function ConsentStep(): ReactNode {
+  const { t } = useTranslation();
+  const [hasConsent, setHasConsent] = useState(false);
+  const choices = usePreference('onboardingChoices');
+  const setPreferences = useSetPreferences();
+
+  function completeOnboarding(): void {
+    const aiConsentAt = hasConsent ? new Date().toISOString() : null;
+    setPreferences({ onboardingStep: 'complete', onboardingChoices: { ...choices, aiConsentAt } });
+  }
+
+  return (
+    <StepLayout
+      stepNumber={3}
+      title={t('onboarding.consent.title')}
+      text={t('onboarding.consent.text')}
+      onContinue={completeOnboarding}
+      onBack={() => setPreferences({ onboardingStep: 'disclaimer' })}
+    >
+      <ListSection>
+        <SwitchRow title={t('ai.consent.toggle')} isOn={hasConsent} onChange={setHasConsent} />
+      </ListSection>
+      <Card>
+        <ConsentDetails />
+      </Card>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Profile } from '@miska/core/profiles/profile';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Avatar } from '@/design-system/Avatar';
+import { IconButton } from '@/design-system/IconButton';
+import { Row } from '@/design-system/Layout';
+import { Text } from '@/design-system/Text';
+import { spacing } from '@/design-system/tokens';
+import { Touchable } from '@/design-system/Touchable';
+import { useSetPreferences } from '@/hooks/preferences';
+import { useProfiles } from '@/hooks/profiles';
+import { useActiveProfile } from '@/providers/contexts';
+
+function ProfileOption({ profile }: { profile: Profile }): ReactNode {
+  const isActive = useActiveProfile().id === profile.id;
+  const setPreferences = useSetPreferences();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={profile.name}
+      aria-checked={isActive}
+      onPress={() => setPreferences({ activeProfileId: profile.id })}
+      style={styles.option}
+    >
+      <Avatar name={profile.name} color={profile.color} isSelected={isActive} />
+      {isActive && (
+        <Text variant="subheading" numberOfLines={1} style={styles.name}>
+          {profile.name}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export function ProfileSwitcher(): ReactNode {
+  const { t } = useTranslation();
+  const profiles = useProfiles();
+  return (
+    <Row style={styles.bar}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Row role="radiogroup" aria-label={t('today.activeProfile')} style={styles.options}>
+          {profiles.map((profile) => (
+            <ProfileOption key={profile.id} profile={profile} />
+          ))}
+        </Row>
+      </ScrollView>
+      <IconButton
+        icon={Users}
+        color="textSecondary"
+        label={t('today.manageProfiles')}
+        onPress={() => router.navigate('/profiles')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: spacing.sm, paddingRight: spacing.sm },
+  options: { paddingLeft: spacing.md },
+  option: { flexDirection: 'row', alignItems: 'center' },
+  name: { maxWidth: 140, marginLeft: spacing.sm, marginRight: spacing.md },
+});
