@@ -38,6 +38,7 @@ export default defineConfig(
   {
     settings: {
       'import/resolver': { typescript: { project: 'tsconfig.json' } },
+      'import/internal-regex': '^@/',
       'import/ignore': ['node_modules'],
     },
     rules: {
