@@ -1,5 +1,5 @@
 import type { PushResult, SyncRecord } from '@miska/core/contract/sync';
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { records } from './schema';
@@ -56,4 +56,14 @@ export function clearProfileLimitRejections(database: Database): void {
       .where(and(eq(records.isDirty, true), isOverLimit))
       .run();
   });
+}
+
+/** Counts the changes that exist only on this phone, rejected ones included. */
+export function countUnsyncedRecords(database: Database): number {
+  const row = database.orm
+    .select({ recordCount: count() })
+    .from(records)
+    .where(eq(records.isDirty, true))
+    .get();
+  return row?.recordCount ?? 0;
 }
