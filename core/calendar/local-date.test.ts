@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getTrailingRange, getWeekRange, listDates } from './local-date';
+import { getMonthRange, getTrailingRange, getWeekRange, listDates, shiftMonth } from './local-date';
 
 describe('listDates', () => {
   it('lists each date once across a DST change', () => {
@@ -22,5 +22,17 @@ describe('getWeekRange', () => {
     [1, '2027-01-04', '2027-01-10'],
   ] as const)('starts on firstWeekday %d', (firstWeekday, startDate, endDate) => {
     expect(getWeekRange('2027-01-07', firstWeekday)).toEqual({ startDate, endDate });
+  });
+});
+
+describe('getMonthRange', () => {
+  it('includes the leap day', () => {
+    expect(getMonthRange('2028-02-10')).toEqual({ startDate: '2028-02-01', endDate: '2028-02-29' });
+  });
+});
+
+describe('shiftMonth', () => {
+  it('does not skip a shorter month', () => {
+    expect(shiftMonth('2027-03-31', -1)).toBe('2027-02-28');
   });
 });

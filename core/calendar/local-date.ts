@@ -1,7 +1,10 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { z } from 'zod';
 
@@ -32,6 +35,11 @@ export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseLocalDate(date), dayCount));
 }
 
+/** A day that the target month lacks becomes that month's last day. */
+export function shiftMonth(date: LocalDate, monthCount: number): LocalDate {
+  return toLocalDate(addMonths(parseLocalDate(date), monthCount));
+}
+
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const interval = { start: parseLocalDate(startDate), end: parseLocalDate(endDate) };
   return eachDayOfInterval(interval).map(toLocalDate);
@@ -49,4 +57,9 @@ export function getTrailingRange(endDate: LocalDate, dayCount: number): DateRang
 export function getWeekRange(date: LocalDate, firstWeekday: Weekday): DateRange {
   const startDate = toLocalDate(startOfWeek(parseLocalDate(date), { weekStartsOn: firstWeekday }));
   return { startDate, endDate: shiftDate(startDate, 6) };
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  const day = parseLocalDate(date);
+  return { startDate: toLocalDate(startOfMonth(day)), endDate: toLocalDate(endOfMonth(day)) };
 }
