@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 
+import { seedDemoFamily } from './demo/seed-demo-family';
 import { getDevDatabaseUrl } from './server/local-database';
 import { startDevServer } from './server/start-dev-server';
 import { FAMILY_LOGIN_EMAIL, NEW_LOGIN_EMAIL, TEST_LOGIN_CODE } from './server/test-logins';
@@ -31,6 +32,7 @@ Miska is running. Press Ctrl-C to stop it.
 async function runDevEnvironment(): Promise<void> {
   const server = await startDevServer({ databaseUrl, host, port: apiPort });
   try {
+    await seedDemoFamily(server.url);
     const metro = startMetro({
       port: metroPort,
       apiPort,
