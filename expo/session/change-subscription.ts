@@ -30,22 +30,27 @@ function invalidateQueries(queryClient: QueryClient, change: DatabaseChange): vo
   void queryClient.invalidateQueries({ predicate });
 }
 
+function handleChange(session: Session, queryClient: QueryClient, change: DatabaseChange): void {
+  invalidateQueries(queryClient, change);
+  if (change.origin === 'local' && isAnyChanged(change, SYNCED_RESOURCES)) {
+    void session.syncScheduler.requestSync();
+  }
+  if (isAnyChanged(change, RESOURCES_WITH_FILES)) {
+    runInBackground(deleteExpiredFiles, session);
+  }
+  // Watch messages wait for the end of the first pull.
+  if (isAnyChanged(change, ['syncState'])) {
+    runInBackground(receiveWatchMessages, session);
+  }
+  if (isAnyChanged(change, SNAPSHOT_RESOURCES)) {
+    runInBackground(publishSnapshot, session);
+  }
+}
+
 /** The one subscriber to committed writes. No screen refreshes a query or requests a sync itself. */
 export function subscribeToChanges(session: Session, queryClient: QueryClient): () => void {
-  return session.database.subscribe((change) => {
-    invalidateQueries(queryClient, change);
-    if (change.origin === 'local' && isAnyChanged(change, SYNCED_RESOURCES)) {
-      void session.syncScheduler.requestSync();
-    }
-    if (isAnyChanged(change, RESOURCES_WITH_FILES)) {
-      runInBackground(deleteExpiredFiles, session);
-    }
-    // Watch messages wait for the end of the first pull.
-    if (isAnyChanged(change, ['syncState'])) {
-      runInBackground(receiveWatchMessages, session);
-    }
-    if (isAnyChanged(change, SNAPSHOT_RESOURCES)) {
-      runInBackground(publishSnapshot, session);
-    }
-  });
+  const unsubscribeFunctions = [session.database, session.healthCache].map((database) =>
+    database.subscribe((change) => handleChange(session, queryClient, change)),
+  );
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

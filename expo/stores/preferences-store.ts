@@ -11,8 +11,8 @@ export interface Preferences {
   language: Language;
   units: UnitSystem;
   activeProfileId: string | null;
-  /** The profile that the health store is bound to. */
-  healthProfileId: string | null;
+  /** The profile that the health store is bound to, for each account that has connected it. */
+  healthProfileIdsByAccountId: Partial<Record<string, string>>;
   lastLogMealTab: 'photo' | 'text' | 'voice';
   onboardingStep: OnboardingStep;
   disclaimerAcceptedAt: string | null;
@@ -27,7 +27,7 @@ export function createPreferencesStore(
   const initialState: Preferences = {
     ...deviceDefaults,
     activeProfileId: null,
-    healthProfileId: null,
+    healthProfileIdsByAccountId: {},
     lastLogMealTab: 'text',
     onboardingStep: 'welcome',
     disclaimerAcceptedAt: null,

@@ -7,7 +7,7 @@ import { type CalendarState, createCalendarStore } from '@/stores/calendar-store
 import { runSync } from '@/sync/run-sync';
 import { createSyncScheduler, type SyncScheduler } from '@/sync/sync-scheduler';
 
-import { openAccountDatabase } from './account-storage';
+import { openAccountDatabase, openHealthCache } from './account-storage';
 import type { AppRuntime } from './app-runtime';
 import { endSession } from './end-session';
 
@@ -16,6 +16,7 @@ export interface Session extends AppRuntime {
   accountId: string;
   api: AccountApi;
   database: Database;
+  healthCache: Database;
   syncScheduler: SyncScheduler;
   calendarStore: StoreApi<CalendarState>;
 }
@@ -23,6 +24,7 @@ export interface Session extends AppRuntime {
 export async function openSession(runtime: AppRuntime, accountId: string): Promise<Session> {
   const { services } = runtime;
   const database = await openAccountDatabase(services, accountId);
+  const healthCache = await openHealthCache(services, accountId);
   const api = createAccountApi({
     apiUrl: services.apiUrl,
     readToken: () => services.tokenStorage.readToken(accountId),
@@ -40,6 +42,7 @@ export async function openSession(runtime: AppRuntime, accountId: string): Promi
     accountId,
     api,
     database,
+    healthCache,
     syncScheduler: createSyncScheduler((onProgress) => runSync({ api, database }, onProgress)),
     calendarStore: createCalendarStore(),
   };

@@ -1,0 +1,4 @@
+import type { DatabaseOptions } from '../../database';
+
+declare const migrations: DatabaseOptions['migrations'];
+export default migrations;
