@@ -1,5 +1,8 @@
-/** SQLSTATE: connection exception, insufficient resources, operator intervention, idle timeout. */
-const SQLSTATE_PATTERN = /^(08...|53...|57...|25P03)$/;
+/**
+ * Connection exceptions, insufficient resources, operator intervention, a database that refuses
+ * connections, a read-only server after a failover, and an idle transaction's timeout.
+ */
+const SQLSTATE_PATTERN = /^(08...|53...|57...|55000|25006|25P03)$/;
 const SOCKET_CODE_PATTERN = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH)$/;
 /** pg gives these errors no code. */
 const MESSAGE_PATTERN =

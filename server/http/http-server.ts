@@ -10,6 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 
 import { ApiError } from './api-error';
+import { drainConnectionsOnClose } from './drain-connections';
 import { DEFAULT_BODY_LIMIT_BYTES } from './endpoints';
 import { handleError } from './handle-error';
 import { createLoggerOptions, type LogOptions } from './logger-options';
@@ -48,20 +49,6 @@ function isNearestProxy(_address: string, hopIndex: number): boolean {
   return hopIndex === 0;
 }
 
-/** Without this, `close()` waits for the keep-alive timeout of each connection that was busy. */
-function closeConnectionsOnShutdown(server: HttpServer): void {
-  let isClosing = false;
-  server.addHook('preClose', async () => {
-    isClosing = true;
-  });
-  server.addHook('onResponse', (_request, _reply, done) => {
-    if (isClosing) {
-      server.server.closeIdleConnections();
-    }
-    done();
-  });
-}
-
 /** Creates a Fastify instance with validation, error responses and logging, and no routes. */
 export async function createHttpServer({ log, isBehindProxy }: HttpOptions): Promise<HttpServer> {
   const server = fastify({
@@ -77,13 +64,15 @@ export async function createHttpServer({ log, isBehindProxy }: HttpOptions): Pro
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
+  // Otherwise a DELETE with a JSON content type and no body is rejected.
+  server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found');
   });
-  closeConnectionsOnShutdown(server);
+  drainConnectionsOnClose(server);
   await server.register(compressionPlugin, COMPRESSION_OPTIONS);
   return server;
 }

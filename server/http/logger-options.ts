@@ -18,8 +18,8 @@ type SerializedError = {
 
 /** Returns `error.stack` without the message that starts it. */
 function getStackFrames({ stack = '', message }: Error): string {
-  const messageIndex = stack.indexOf(message);
-  return messageIndex === -1 ? '' : stack.slice(messageIndex + message.length).trim();
+  const lines = stack.replace(message, '').split('\n');
+  return lines.filter((line) => line.startsWith('    at ')).join('\n');
 }
 
 /** Omits the message of a library's error: it can quote SQL parameters, an address or a prompt. */

@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 
 import type { Language } from '@miska/core/language';
 import { createTransport } from 'nodemailer';
@@ -19,9 +19,8 @@ interface SmtpConfig {
 }
 
 async function rejectAfter(timeoutMs: number): Promise<never> {
-  const signal = AbortSignal.timeout(timeoutMs);
-  await once(signal, 'abort');
-  throw signal.reason;
+  await setTimeout(timeoutMs, undefined, { ref: false });
+  throw new Error(`The SMTP exchange exceeded ${timeoutMs} ms`);
 }
 
 export function createSmtpMailer({

@@ -23,18 +23,16 @@ async function readPage(database: Database, accountId: string, cursor: number): 
   const isAfterCursor = sql`account_id = ${accountId} AND revision > ${cursor}`;
   const firstRevision = sql`SELECT min(revision) FROM records WHERE ${isAfterCursor}`;
   const { rows } = await database.execute<PageRow>(sql`
-    WITH page AS (
-      SELECT revision, body FROM records
-      WHERE ${isAfterCursor} AND revision < (${firstRevision}) + ${MAX_PAGE_RECORD_COUNT}
-      ORDER BY revision
-    )
-    SELECT
-      sync_epoch AS "epoch",
-      sync_revision AS "accountRevision",
-      (SELECT max(revision) FROM page) AS "lastRevision",
-      (SELECT string_agg(body::text, ',') FROM page) AS "joinedBodies"
-    FROM accounts
-    WHERE id = ${accountId}
+    SELECT sync_epoch AS "epoch", sync_revision AS "accountRevision", page.*
+    FROM accounts, (
+      SELECT max(revision) AS "lastRevision", string_agg(body::text, ',') AS "joinedBodies"
+      FROM (
+        SELECT revision, body FROM records
+        WHERE ${isAfterCursor} AND revision < (${firstRevision}) + ${MAX_PAGE_RECORD_COUNT}
+        ORDER BY revision
+      ) AS page_records
+    ) AS page
+    WHERE accounts.id = ${accountId}
   `);
   const [page] = rows;
   if (!page) {

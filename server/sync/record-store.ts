@@ -39,23 +39,25 @@ export async function writeRecords(
 ): Promise<void> {
   const rows = writes.map((write, index) => ({
     ...write,
-    accountId: account.id,
     revision: account.syncRevision + index + 1,
   }));
-  await transaction
-    .insert(records)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [records.accountId, records.id],
-      set: {
-        profileId: sql`excluded.profile_id`,
-        updatedAtMs: sql`excluded.updated_at_ms`,
-        isDeleted: sql`excluded.is_deleted`,
-        hasMoved: sql`excluded.has_moved`,
-        revision: sql`excluded.revision`,
-        body: sql`excluded.body`,
-      },
-    });
+  // The rows are one JSON parameter: building thousands of parameters would dominate a push.
+  await transaction.execute(sql`
+    INSERT INTO records
+      (account_id, id, type, profile_id, updated_at_ms, is_deleted, has_moved, revision, body)
+    SELECT ${account.id}::uuid, batch.*
+    FROM json_to_recordset(${JSON.stringify(rows)}) AS batch (
+      "id" uuid, "type" text, "profileId" uuid, "updatedAtMs" bigint,
+      "isDeleted" boolean, "hasMoved" boolean, "revision" bigint, "body" json
+    )
+    ON CONFLICT (account_id, id) DO UPDATE SET
+      profile_id = excluded.profile_id,
+      updated_at_ms = excluded.updated_at_ms,
+      is_deleted = excluded.is_deleted,
+      has_moved = excluded.has_moved,
+      revision = excluded.revision,
+      body = excluded.body
+  `);
   await transaction
     .update(accounts)
     .set({ syncRevision: account.syncRevision + writes.length })

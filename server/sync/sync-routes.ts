@@ -16,7 +16,7 @@ export function registerSyncRoutes(server: HttpServer, database: Database): void
     handler: async (request, reply) => {
       const accountId = getSession(request).account.id;
       const json = await pullRecordsAsJson(database, accountId, request.query.cursor);
-      reply.type('application/json; charset=utf-8').compress(json);
+      reply.type('application/json; charset=utf-8').compress(Buffer.from(json));
       return reply;
     },
   });
