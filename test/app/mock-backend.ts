@@ -1,14 +1,25 @@
-import { type Account, accountUpdateSchema, type AiUsage } from '@miska/core/contract/account';
+import { parseDevReceipt } from '@dev/server/dev-receipt';
+import { classifyQuestion } from '@miska/core/coach/classify-question';
+import { getReferralText } from '@miska/core/coach/referral-text';
+import {
+  type Account,
+  accountUpdateSchema,
+  type AiUsage,
+  planRequestSchema,
+} from '@miska/core/contract/account';
 import { codeRequestSchema, verifyRequestSchema } from '@miska/core/contract/auth';
+import { type CoachRequest, coachRequestSchema } from '@miska/core/contract/coach';
 import type { ErrorCode } from '@miska/core/contract/error';
 import { type EstimateRequest, estimateRequestSchema } from '@miska/core/contract/estimate';
 import { pushRequestSchema, type SyncRecord, syncRecordSchema } from '@miska/core/contract/sync';
+import { getEffectivePlan, PLAN_LIMITS } from '@miska/core/plans/plan';
 import { buildAccount, buildFoodItem } from '@test/fixtures/builders';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 
 export const API_URL = 'http://127.0.0.1:3999';
 export const SIGN_IN_CODE = '123456';
+export const COACH_REPLY = 'Add vegetables to one more meal today.';
 
 const EPOCH = 'epoch-1';
 const ESTIMATED_ITEMS = [
@@ -23,11 +34,12 @@ interface BackendState {
   /** Every version that was pushed, in order. Append one to simulate another phone. */
   records: SyncRecord[];
   estimateRequests: EstimateRequest[];
+  coachRequests: CoachRequest[];
 }
 
 function createBackendState(): BackendState {
   const account = buildAccount({ aiConsentAt: null, disclaimerAcceptedAt: null });
-  return { isReachable: true, account, records: [], estimateRequests: [] };
+  return { isReachable: true, account, records: [], estimateRequests: [], coachRequests: [] };
 }
 
 /** The state behind the handlers. It is reset before each test. */
@@ -54,6 +66,27 @@ export function createAiResponse(body: object): Response {
   const aiUsage: AiUsage = { ...previousUsage, used: previousUsage.used + 1 };
   backend.account = { ...backend.account, aiUsage };
   return HttpResponse.json({ ...body, aiUsage });
+}
+
+/** Applies the real referral rules, with an LLM that flags nothing. */
+function createCoachResponse({ question, language }: CoachRequest): Response {
+  const kind = classifyQuestion(question);
+  if (kind === 'ordinary') {
+    return createAiResponse({ reply: COACH_REPLY, isReferral: false });
+  }
+  return createAiResponse({ reply: getReferralText(kind, language), isReferral: true });
+}
+
+function createPlanResponse(receipt: string): Response {
+  const purchase = parseDevReceipt(receipt);
+  if (!purchase) {
+    return createErrorResponse(400, 'invalid_receipt');
+  }
+  const planExpiresAt = purchase.expiresAt;
+  const plan = getEffectivePlan({ plan: purchase.plan, planExpiresAt }, new Date());
+  const aiUsage = { ...backend.account.aiUsage, limit: PLAN_LIMITS[plan].dailyAiActionCount };
+  backend.account = { ...backend.account, plan, planExpiresAt, aiUsage };
+  return HttpResponse.json(backend.account);
 }
 
 function createSignInResponse(): Response {
@@ -85,6 +118,15 @@ export const mockServer = setupServer(
     return HttpResponse.json(backend.account);
   }),
   http.delete(`${API_URL}/account`, createEmptyResponse),
+  http.post(`${API_URL}/account/plan`, async ({ request }) => {
+    const { receipt } = planRequestSchema.parse(await request.json());
+    return createPlanResponse(receipt);
+  }),
+  http.post(`${API_URL}/ai/coach`, async ({ request }) => {
+    const coachRequest = coachRequestSchema.strict().parse(await request.json());
+    backend.coachRequests.push(coachRequest);
+    return createCoachResponse(coachRequest);
+  }),
   http.post(`${API_URL}/ai/estimate`, async ({ request }) => {
     backend.estimateRequests.push(estimateRequestSchema.parse(await request.json()));
     return createAiResponse({ items: ESTIMATED_ITEMS });
