@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
+import { useSession } from '@/providers/contexts';
+import { signOut, syncBeforeSignOut } from '@/use-cases/sign-out';
+
+/** Asks, syncs, and asks again if changes remain unsynced. */
+export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const syncMutation = useMutation({ mutationFn: syncBeforeSignOut });
+  const signOutMutation = useMutation({ mutationFn: signOut });
+  const unsyncedCount = syncMutation.data ?? 0;
+
+  function syncAndSignOut(): void {
+    // A callback of `mutate` does not run after unmount, so dismissing the dialog cancels.
+    syncMutation.mutate(session, {
+      onSuccess: (remainingCount) => {
+        if (remainingCount === 0) {
+          signOutMutation.mutate(session);
+        }
+      },
+    });
+  }
+
+  if (unsyncedCount > 0) {
+    return (
+      <ConfirmDialog
+        title={t('settings.signOut.unsyncedTitle', { count: unsyncedCount })}
+        text={t('settings.signOut.unsyncedText')}
+        confirmLabel={t('settings.signOut.confirmUnsynced')}
+        isDestructive
+        isLoading={signOutMutation.isPending}
+        onConfirm={() => signOutMutation.mutate(session)}
+        onCancel={onCancel}
+      />
+    );
+  }
+  return (
+    <ConfirmDialog
+      title={t('settings.signOut.title')}
+      text={t('settings.signOut.text')}
+      confirmLabel={t('settings.signOut.confirm')}
+      isLoading={syncMutation.isPending || signOutMutation.isPending}
+      onConfirm={syncAndSignOut}
+      onCancel={onCancel}
+    />
+  );
+}
