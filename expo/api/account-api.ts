@@ -23,6 +23,7 @@ import {
 } from '@miska/core/contract/sync';
 import { z } from 'zod';
 
+import { hasErrorCode } from './api-error';
 import { type ApiRequest, sendRequest } from './send-request';
 
 /** The calls of one signed-in account. */
@@ -41,11 +42,23 @@ export interface AccountApi {
 interface AccountApiOptions {
   apiUrl: string;
   readToken: () => Promise<string | null>;
-  /** Sees every failure before the caller does. */
+  /** Sees a failure before the caller does, except `unauthorized` once the session has ended. */
   onError: (error: unknown) => void;
 }
 
 export function createAccountApi({ apiUrl, readToken, onError }: AccountApiOptions): AccountApi {
+  let hasSessionEnded = false;
+
+  // A late `unauthorized` must not present a sign-out as an expiry, or end the next session.
+  function reportError(error: unknown): void {
+    const isUnauthorized = hasErrorCode(error, 'unauthorized');
+    if (isUnauthorized && hasSessionEnded) {
+      return;
+    }
+    hasSessionEnded ||= isUnauthorized;
+    onError(error);
+  }
+
   async function callApi<Result>(
     method: ApiRequest<Result>['method'],
     path: string,
@@ -61,7 +74,7 @@ export function createAccountApi({ apiUrl, readToken, onError }: AccountApiOptio
         token: await readToken(),
       });
     } catch (error) {
-      onError(error);
+      reportError(error);
       throw error;
     }
   }
@@ -70,7 +83,10 @@ export function createAccountApi({ apiUrl, readToken, onError }: AccountApiOptio
     getAccount: () => callApi('GET', '/account', accountSchema),
     updateAccount: (body) => callApi('PUT', '/account', accountSchema, body),
     deleteAccount: () => callApi('DELETE', '/account', z.void()),
-    deleteSession: () => callApi('DELETE', '/auth/session', z.void()),
+    deleteSession: () => {
+      hasSessionEnded = true;
+      return callApi('DELETE', '/auth/session', z.void());
+    },
     submitReceipt: (body) => callApi('POST', '/account/plan', accountSchema, body),
     estimateMeal: (body) => callApi('POST', '/ai/estimate', estimateResponseSchema, body),
     askCoach: (body) => callApi('POST', '/ai/coach', coachResponseSchema, body),

@@ -37,6 +37,11 @@ export function getAccount(database: Database): Account {
   return { ...account, ...pendingUpdate };
 }
 
+/** Returns the server's copy as it was last stored. */
+export function getServerAccount(database: Database): Account {
+  return getRow(database).account;
+}
+
 export function getPendingAccountUpdate(database: Database): AccountUpdate {
   return findRow(database)?.pendingUpdate ?? {};
 }
@@ -59,6 +64,13 @@ export function storeAccount(
   writeRow(database, { account, pendingUpdate: Object.fromEntries(unsentEntries) }, 'server');
 }
 
+/** Ignores a usage that is older than the cached one, since responses can arrive out of order. */
 export function storeAiUsage(database: Database, aiUsage: AiUsage): void {
-  storeAccount(database, { ...getRow(database).account, aiUsage });
+  const account = getServerAccount(database);
+  const { periodStart, used } = account.aiUsage;
+  const isOutdated =
+    aiUsage.periodStart === periodStart ? aiUsage.used < used : aiUsage.periodStart < periodStart;
+  if (!isOutdated) {
+    storeAccount(database, { ...account, aiUsage });
+  }
 }

@@ -3,6 +3,7 @@ import { and, eq, gt, inArray, isNull, lte, notExists, or, type SQLWrapper } fro
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
+import { toJsonList } from './json-list';
 import { attachments } from './schema';
 
 export type Attachment = typeof attachments.$inferSelect;
@@ -11,20 +12,35 @@ export function listAttachments(database: Database, mealIds: string[]): Attachme
   return database.orm
     .select()
     .from(attachments)
-    .where(and(inArray(attachments.mealId, mealIds), isNull(attachments.expiresAtMs)))
+    .where(and(inArray(attachments.mealId, toJsonList(mealIds)), isNull(attachments.expiresAtMs)))
     .all();
 }
 
-/** Detaches the meals' files and allows their deletion after `retentionMs`. */
+/** Detaches the meals' files and allows their deletion after at most `retentionMs`. */
 export function expireAttachments(
   database: Database,
   mealIds: string[] | SQLWrapper,
   retentionMs = 0,
 ): void {
+  const expiresAtMs = database.getNow().getTime() + retentionMs;
+  const isKeptLonger = or(
+    isNull(attachments.expiresAtMs),
+    gt(attachments.expiresAtMs, expiresAtMs),
+  );
   database.orm
     .update(attachments)
-    .set({ expiresAtMs: database.getNow().getTime() + retentionMs })
-    .where(and(inArray(attachments.mealId, mealIds), isNull(attachments.expiresAtMs)))
+    .set({ expiresAtMs })
+    .where(and(inArray(attachments.mealId, mealIds), isKeptLonger))
+    .run();
+}
+
+/** Attaches again the meals' files that are still within their retention. */
+export function restoreAttachments(database: Database, mealIds: SQLWrapper): void {
+  const isRetained = gt(attachments.expiresAtMs, database.getNow().getTime());
+  database.orm
+    .update(attachments)
+    .set({ expiresAtMs: null })
+    .where(and(inArray(attachments.mealId, mealIds), isRetained))
     .run();
 }
 

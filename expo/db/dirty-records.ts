@@ -1,5 +1,5 @@
 import type { PushResult, SyncRecord } from '@miska/core/contract/sync';
-import { and, count, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, type SQL } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { records } from './schema';
@@ -43,18 +43,6 @@ export function applyPushResults(
         .where(and(eq(records.id, id), eq(records.updatedAtMs, Date.parse(updatedAt))))
         .run();
     }
-  });
-}
-
-/** Queues again the profiles that exceeded the plan's limit, and their records. */
-export function clearProfileLimitRejections(database: Database): void {
-  const isOverLimit = inArray(records.rejectionCode, ['profile_limit', 'unknown_profile']);
-  database.write({ resources: ['syncState'], origin: 'server' }, () => {
-    database.orm
-      .update(records)
-      .set({ rejectionCode: null })
-      .where(and(eq(records.isDirty, true), isOverLimit))
-      .run();
   });
 }
 

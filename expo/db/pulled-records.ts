@@ -2,49 +2,77 @@ import type { PullResponse, SyncRecord } from '@miska/core/contract/sync';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { toJsonList } from './json-list';
 import { storeRecords } from './record-writes';
 import { records } from './schema';
 import { updateSyncState } from './sync-state';
 
-function getDeletedProfileIds(database: Database): Set<string> {
-  const rows = database.orm
+type RecordRow = typeof records.$inferSelect;
+
+/** Leaves of a deleted profile's content what `eraseProfileContent` would: the meals' tombstones. */
+function omitErasedContent(database: Database, pulledRecords: SyncRecord[]): SyncRecord[] {
+  const tombstones = database.orm
     .select({ id: records.id })
     .from(records)
     .where(and(eq(records.type, 'profile'), isNull(records.data)))
     .all();
-  return new Set(rows.map((row) => row.id));
+  const deletedProfileIds = new Set(tombstones.map(({ id }) => id));
+
+  return pulledRecords.flatMap((record): SyncRecord[] => {
+    if (record.type === 'profile' || !deletedProfileIds.has(record.profileId)) {
+      return [record];
+    }
+    return record.type === 'meal' ? [{ ...record, data: null }] : [];
+  });
 }
 
-function getUpdatedAtMsById(database: Database, ids: string[]): Map<string, number> {
-  const rows = database.orm
-    .select({ id: records.id, updatedAtMs: records.updatedAtMs })
-    .from(records)
-    .where(inArray(records.id, ids))
-    .all();
-  return new Map(rows.map((row) => [row.id, row.updatedAtMs]));
+function getRowsById(database: Database, pulledRecords: SyncRecord[]): Map<string, RecordRow> {
+  const ids = toJsonList(pulledRecords.map(({ id }) => id));
+  const rows = database.orm.select().from(records).where(inArray(records.id, ids)).all();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+function isWinner(record: SyncRecord, row: RecordRow): boolean {
+  // A profile's deletion is final, whatever updatedAt says.
+  if (record.type === 'profile' && (record.data === null || row.data === null)) {
+    return record.data === null;
+  }
+  return Date.parse(record.updatedAt) >= row.updatedAtMs;
+}
+
+/** True for the echo of this phone's own push. Storing it would make every screen read again. */
+function isAlreadyStored(record: SyncRecord, row: RecordRow): boolean {
+  return (
+    !row.isDirty &&
+    row.updatedAtMs === Date.parse(record.updatedAt) &&
+    row.profileId === record.profileId &&
+    JSON.stringify(row.data) === JSON.stringify(record.data)
+  );
 }
 
 /** Stores the pulled records that win over this phone's rows, together with the page's cursor. */
 export function applyPulledPage(database: Database, page: PullResponse): void {
-  const deletedProfileIds = getDeletedProfileIds(database);
-  const updatedAtMsById = getUpdatedAtMsById(
-    database,
-    page.records.map((record) => record.id),
-  );
+  const rowsById = getRowsById(database, page.records);
+  const winningRecords: SyncRecord[] = [];
+  const winningRowIds: string[] = [];
 
-  function isWinner(record: SyncRecord): boolean {
-    // A profile's deletion is final, whatever updatedAt says.
-    if (record.type === 'profile' && record.data === null) {
-      return true;
+  for (const record of omitErasedContent(database, page.records)) {
+    const row = rowsById.get(record.id);
+    if (row && !isWinner(record, row)) {
+      winningRowIds.push(row.id);
+    } else if (!row || !isAlreadyStored(record, row)) {
+      winningRecords.push(record);
     }
-    if (deletedProfileIds.has(record.profileId)) {
-      return false;
-    }
-    return Date.parse(record.updatedAt) >= (updatedAtMsById.get(record.id) ?? -Infinity);
   }
 
   database.write({ resources: [], origin: 'server' }, () => {
-    storeRecords(database, page.records.filter(isWinner), 'server');
+    // The server lacks a row that wins over its copy, even if it has accepted that row before.
+    database.orm
+      .update(records)
+      .set({ isDirty: true })
+      .where(inArray(records.id, toJsonList(winningRowIds)))
+      .run();
+    storeRecords(database, winningRecords, 'server');
     updateSyncState(database, { cursor: page.cursor });
   });
 }

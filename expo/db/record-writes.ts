@@ -5,14 +5,17 @@ import {
   type SyncRecord,
   syncRecordSchema,
 } from '@miska/core/contract/sync';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
-import { expireAttachments } from './attachments';
+import { expireAttachments, restoreAttachments } from './attachments';
 import type { Database, DatabaseChange } from './database';
+import { toJsonList } from './json-list';
+import { eraseProfileContent } from './profile-erasure';
 import { findRecord } from './record-queries';
-import { coachMessages, drafts, records } from './schema';
+import { records } from './schema';
 
-const PROFILE_CONTENT_TYPES = ['goal', 'meal', 'waterEntry', 'measurement'] as const;
+/** Another phone can undo a deletion, and this phone may hold the meal's only photo. */
+const TOMBSTONE_FILE_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
 interface RecordEdit<Type extends RecordType> {
   type: Type;
@@ -36,28 +39,37 @@ function getRecordDate(record: SyncRecord): LocalDate | undefined {
   }
 }
 
-function eraseProfileContent(
+/** Binds the rows as one JSON parameter: building thousands of parameters would dominate a pull. */
+function upsertRows(
   database: Database,
-  profileId: string,
-  origin: DatabaseChange['origin'],
+  syncRecords: readonly SyncRecord[],
+  isDirty: boolean,
 ): void {
-  const { orm } = database;
-  const isProfileRecord = and(
-    inArray(records.type, PROFILE_CONTENT_TYPES),
-    eq(records.profileId, profileId),
-  );
-  const isProfileDraft = eq(drafts.profileId, profileId);
+  const rows = syncRecords.map((record) => ({
+    id: record.id,
+    type: record.type,
+    profileId: record.profileId,
+    localDate: getRecordDate(record),
+    updatedAtMs: Date.parse(record.updatedAt),
+    data: record.data,
+  }));
+  database.orm.run(sql`
+    insert into records (id, type, profile_id, local_date, data, updated_at_ms, is_dirty)
+    select value ->> 'id', value ->> 'type', value ->> 'profileId', value ->> 'localDate',
+      value ->> 'data', value ->> 'updatedAtMs', ${Number(isDirty)}
+    from json_each(${JSON.stringify(rows)}) where true
+    on conflict (id) do update set
+      profile_id = excluded.profile_id,
+      local_date = excluded.local_date,
+      data = excluded.data,
+      updated_at_ms = excluded.updated_at_ms,
+      is_dirty = excluded.is_dirty,
+      rejection_code = null
+  `);
+}
 
-  database.write({ resources: [...PROFILE_CONTENT_TYPES, 'draft', 'coachMessage'], origin }, () => {
-    expireAttachments(
-      database,
-      orm.select({ id: records.id }).from(records).where(isProfileRecord),
-    );
-    expireAttachments(database, orm.select({ id: drafts.id }).from(drafts).where(isProfileDraft));
-    orm.delete(records).where(isProfileRecord).run();
-    orm.delete(drafts).where(isProfileDraft).run();
-    orm.delete(coachMessages).where(eq(coachMessages.profileId, profileId)).run();
-  });
+function toIdList(syncRecords: SyncRecord[]): SQL {
+  return toJsonList(syncRecords.map((record) => record.id));
 }
 
 /** Replaces rows as given, and erases what their tombstones own. A local row is marked dirty. */
@@ -69,40 +81,17 @@ export function storeRecords(
   if (syncRecords.length === 0) {
     return;
   }
-  const rows = syncRecords.map((record) => ({
-    id: record.id,
-    type: record.type,
-    profileId: record.profileId,
-    localDate: getRecordDate(record),
-    data: record.data,
-    updatedAtMs: Date.parse(record.updatedAt),
-    isDirty: origin === 'local',
-  }));
+  const liveMeals = syncRecords.filter(({ type, data }) => type === 'meal' && data !== null);
+  const deletedMeals = syncRecords.filter(({ type, data }) => type === 'meal' && data === null);
+  const deletedProfiles = syncRecords.filter(
+    ({ type, data }) => type === 'profile' && data === null,
+  );
 
-  database.write({ resources: syncRecords.map((record) => record.type), origin }, () => {
-    database.orm
-      .insert(records)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: records.id,
-        set: {
-          profileId: sql`excluded.profile_id`,
-          localDate: sql`excluded.local_date`,
-          data: sql`excluded.data`,
-          updatedAtMs: sql`excluded.updated_at_ms`,
-          isDirty: sql`excluded.is_dirty`,
-          rejectionCode: null,
-        },
-      })
-      .run();
-
-    for (const tombstone of syncRecords.filter((record) => record.data === null)) {
-      if (tombstone.type === 'profile') {
-        eraseProfileContent(database, tombstone.id, origin);
-      } else if (tombstone.type === 'meal') {
-        expireAttachments(database, [tombstone.id]);
-      }
-    }
+  database.write({ resources: [...new Set(syncRecords.map(({ type }) => type))], origin }, () => {
+    upsertRows(database, syncRecords, origin === 'local');
+    restoreAttachments(database, toIdList(liveMeals));
+    expireAttachments(database, toIdList(deletedMeals), TOMBSTONE_FILE_RETENTION_MS);
+    deletedProfiles.forEach(({ id }) => eraseProfileContent(database, id, origin));
   });
 }
 

@@ -90,6 +90,4 @@ export const syncState = sqliteTable('sync_state', {
   cursor: integer('cursor').notNull(),
   /** `null` until the first pull has completed. */
   lastSyncedAt: text('last_synced_at'),
-  /** The plan's profile limit minus the profile count, as of the last push. */
-  freeProfileCount: integer('free_profile_count').notNull(),
 });

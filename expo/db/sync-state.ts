@@ -7,7 +7,6 @@ const INITIAL_STATE: SyncState = {
   epoch: null,
   cursor: 0,
   lastSyncedAt: null,
-  freeProfileCount: 0,
 };
 
 export function getSyncState(database: Database): SyncState {
@@ -26,7 +25,7 @@ export function updateSyncState(database: Database, update: Partial<SyncState>):
 
 /**
  * Stores the server's `epoch` and returns whether it replaced another. The server may then have
- * lost records, so every row is pushed and pulled again.
+ * lost records, so every row is dirty until a pull or a push confirms it.
  */
 export function adoptEpoch(database: Database, epoch: string): boolean {
   const previousEpoch = getSyncState(database).epoch;

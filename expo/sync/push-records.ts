@@ -1,34 +1,43 @@
 import { MAX_PUSH_RECORD_COUNT, type SyncRecord } from '@miska/core/contract/sync';
-import { getEffectivePlan, PLAN_LIMITS } from '@miska/core/plans/plan';
 
-import { getAccount } from '@/db/account-cache';
 import type { Database } from '@/db/database';
-import { applyPushResults, clearProfileLimitRejections, listPushBatch } from '@/db/dirty-records';
-import { listProfiles } from '@/db/profiles';
-import { adoptEpoch, getSyncState, updateSyncState } from '@/db/sync-state';
+import { applyPushResults, listPushBatch } from '@/db/dirty-records';
+import { adoptEpoch } from '@/db/sync-state';
 
-import type { SyncContext } from './sync-context';
+import { assertNotAborted, type SyncContext, type SyncOptions } from './sync-context';
 
-function requeueProfilesOverLimit(database: Database): void {
-  const plan = getEffectivePlan(getAccount(database), database.getNow());
-  const freeProfileCount = PLAN_LIMITS[plan].profileCount - listProfiles(database).length;
-  if (freeProfileCount !== getSyncState(database).freeProfileCount) {
-    clearProfileLimitRejections(database);
-    updateSyncState(database, { freeProfileCount });
+/** Uploads within the request timeout at 32 kbit/s. A batch that cannot would block sync forever. */
+const MAX_BATCH_BYTES = 64 * 1024;
+
+/** Never omits the first record, whatever its size. */
+function readBatch(database: Database): SyncRecord[] {
+  const encoder = new TextEncoder();
+  const batch: SyncRecord[] = [];
+  let byteCount = 0;
+  for (const record of listPushBatch(database, MAX_PUSH_RECORD_COUNT)) {
+    byteCount += encoder.encode(JSON.stringify(record)).length;
+    if (byteCount > MAX_BATCH_BYTES && batch.length > 0) {
+      break;
+    }
+    batch.push(record);
   }
+  return batch;
 }
 
-export function preparePushBatch(database: Database): SyncRecord[] {
-  requeueProfilesOverLimit(database);
-  return listPushBatch(database, MAX_PUSH_RECORD_COUNT);
-}
-
-export async function pushRecords({ api, database }: SyncContext): Promise<void> {
-  let records = preparePushBatch(database);
+/** Stops at a new epoch, so that a pull first confirms the rows that the server still has. */
+export async function pushRecords(
+  { api, database }: SyncContext,
+  { signal }: SyncOptions = {},
+): Promise<void> {
+  let records = readBatch(database);
   while (records.length > 0) {
     const { epoch, results } = await api.pushRecords({ records });
+    assertNotAborted(signal);
+    const isNewEpoch = adoptEpoch(database, epoch);
+    if (isNewEpoch) {
+      return;
+    }
     applyPushResults(database, records, results);
-    adoptEpoch(database, epoch);
-    records = preparePushBatch(database);
+    records = readBatch(database);
   }
 }

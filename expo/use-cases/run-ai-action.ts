@@ -12,15 +12,17 @@ export async function runAiAction<Response extends { aiUsage: AiUsage }>(
   sendAiRequest: () => Promise<Response>,
 ): Promise<Response> {
   const { database, services, syncScheduler } = session;
+  const isConnected = services.networkMonitor.isConnected();
+  // The server checks consent too, so it has to receive a new consent first.
+  if (isConnected && getPendingAccountUpdate(database).aiConsentAt) {
+    await syncAccount(session);
+  }
+  // Checked after that request, because consent can be withdrawn while it is in flight.
   if (getAccount(database).aiConsentAt === null) {
     throw new ApiError('consent_required', 'aiConsentAt is null');
   }
-  if (!services.networkMonitor.isConnected()) {
+  if (!isConnected) {
     throw new ApiError('no_connection', 'The device is offline');
-  }
-  // The server checks consent too, so it has to receive a new consent first.
-  if (getPendingAccountUpdate(database).aiConsentAt) {
-    await syncAccount(session);
   }
   try {
     const response = await sendAiRequest();

@@ -48,8 +48,7 @@ CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`epoch` text,
 	`cursor` integer NOT NULL,
-	`last_synced_at` text,
-	`free_profile_count` integer NOT NULL
+	`last_synced_at` text
 );
 --> statement-breakpoint
 CREATE TABLE `watch_receipts` (
