@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 
-// TODO: not implemented.
+import { OverLimitNotice } from './OverLimitNotice';
+import { PullNotice } from './PullNotice';
+
+/** Renders nothing during an ordinary sync, and nothing while the phone is merely offline. */
 export function SyncNotice(): ReactNode {
-  return null;
+  return (
+    <>
+      <PullNotice />
+      <OverLimitNotice />
+    </>
+  );
 }
