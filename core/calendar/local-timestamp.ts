@@ -55,3 +55,30 @@ export function getTimeOfDay({ at, utcOffsetMinutes }: LocalTimestamp): TimeOfDa
   const wallClock = new Date(Date.parse(at) + utcOffsetMinutes * MS_PER_MINUTE);
   return { hours: wallClock.getUTCHours(), minutes: wallClock.getUTCMinutes() };
 }
+
+/** Returns the instant at which the device's clock shows the date and time of `timestamp`. */
+export function toDeviceWallClock(timestamp: LocalTimestamp): Date {
+  return set(parseLocalDate(timestamp.localDate), getTimeOfDay(timestamp));
+}
+
+/**
+ * Moves `timestamp` to `timeOfDay` on `date`. One from the device's time zone follows that zone's
+ * daylight saving, and one from another zone keeps its offset.
+ */
+export function setWallClock(
+  timestamp: LocalTimestamp,
+  date: LocalDate,
+  timeOfDay: TimeOfDay,
+): LocalTimestamp {
+  const { hours, minutes } = getTimeOfDay(timestamp);
+  if (date === timestamp.localDate && timeOfDay.hours === hours && timeOfDay.minutes === minutes) {
+    return timestamp;
+  }
+  const { at, utcOffsetMinutes } = timestamp;
+  if (createLocalTimestamp(new Date(at)).utcOffsetMinutes === utcOffsetMinutes) {
+    return createLocalTimestamp(set(parseLocalDate(date), timeOfDay));
+  }
+  const utcMinutes = timeOfDay.hours * 60 + timeOfDay.minutes - utcOffsetMinutes;
+  // A date-only string parses as midnight in UTC.
+  return createTimestampAtOffset(Date.parse(date) + utcMinutes * MS_PER_MINUTE, utcOffsetMinutes);
+}
