@@ -1,6 +1,7 @@
 import type { DateRange } from '@miska/core/calendar/local-date';
 import type { FoodItem } from '@miska/core/meals/food-item';
-import type { Meal, MealData } from '@miska/core/meals/meal';
+import type { Meal, MealData, MealTime } from '@miska/core/meals/meal';
+import { appendEstimate, type MealForm } from '@miska/core/meals/meal-form';
 import { eq, type SQL } from 'drizzle-orm';
 
 import {
@@ -9,7 +10,7 @@ import {
   listAttachments,
   replaceAttachments,
 } from './attachments';
-import type { Database } from './database';
+import { type Database, runTransaction } from './database';
 import { findRecord, listRecords } from './record-queries';
 import { assertProfileExists, saveRecord } from './record-writes';
 import { drafts } from './schema';
@@ -18,6 +19,13 @@ import { drafts } from './schema';
 const DELETED_FILE_RETENTION_MS = 60_000;
 
 type StoredMeal = MealData & Pick<Meal, 'id' | 'profileId'>;
+
+interface DraftData extends MealData {
+  /** The editor's state, with what `items` cannot hold: empty fields, baselines and servings. */
+  form?: MealForm;
+}
+
+export type MealUpdate = Pick<Meal, 'id'> & Partial<Pick<Meal, 'type' | 'profileId'> & MealTime>;
 
 export interface NewMeal extends Omit<Meal, 'id' | 'createdAt' | 'items'> {
   items: FoodItem[];
@@ -49,13 +57,22 @@ function assembleMeals(
 
 function selectDrafts(database: Database, condition?: SQL): Meal[] {
   const rows = database.orm.select().from(drafts).where(condition).all();
-  const storedMeals = rows.map(({ id, profileId, data }) => ({ id, profileId, ...data }));
+  const storedMeals = rows.map(({ id, profileId, data }) => {
+    const { form, ...mealData }: DraftData = data;
+    return { id, profileId, ...mealData };
+  });
   return assembleMeals(database, storedMeals, 'pendingReview');
 }
 
-/** Lists the drafts of every profile, oldest first. */
+/** A manual entry that was opened and holds nothing. */
+function isEmptyDraft(draft: Meal): boolean {
+  const hasInput = Boolean(draft.inputText || draft.photoUri || draft.recordingUri);
+  return draft.source === 'manual' && draft.items.length === 0 && !hasInput;
+}
+
+/** Lists the non-empty drafts of every profile, oldest first. */
 export function listDrafts(database: Database): Meal[] {
-  return selectDrafts(database);
+  return selectDrafts(database).filter((draft) => !isEmptyDraft(draft));
 }
 
 /** Lists saved meals, oldest first. */
@@ -99,6 +116,14 @@ export function createMeal(database: Database, newMeal: NewMeal): Meal {
   return meal;
 }
 
+/** Does nothing if the meal has been deleted. */
+export function updateMeal(database: Database, update: MealUpdate): void {
+  const meal = findMeal(database, update.id);
+  if (meal) {
+    saveMeal(database, { ...meal, ...update });
+  }
+}
+
 /** Deletes a saved meal. Passing the same `meal` to `saveMeal` undoes the deletion. */
 export function deleteMeal(database: Database, { id, profileId }: Meal): void {
   database.write({ resources: ['meal'], origin: 'local' }, () => {
@@ -114,4 +139,55 @@ export function discardDraft(database: Database, mealId: string): void {
       expireAttachments(database, [mealId]);
     }
   });
+}
+
+export function findDraftForm(database: Database, mealId: string): MealForm | undefined {
+  const row = database.orm.select().from(drafts).where(eq(drafts.id, mealId)).get();
+  const data: DraftData | undefined = row?.data;
+  return data?.form;
+}
+
+function updateDraftRow(database: Database, draft: Meal, form: MealForm | undefined): void {
+  const { id, profileId, status, photoUri, recordingUri, ...mealData } = draft;
+  const data: DraftData = { ...mealData, form };
+  assertProfileExists(database, profileId);
+  database.orm.update(drafts).set({ profileId, data }).where(eq(drafts.id, id)).run();
+}
+
+/**
+ * Stores the editor's state, unless the draft was saved, discarded or estimated since it opened.
+ * It runs on each keystroke, so it reports no changed resource: `closeDraftEditing` does.
+ */
+export function saveDraftEdits(database: Database, draft: Meal, form: MealForm): void {
+  const [storedDraft] = selectDrafts(database, eq(drafts.id, draft.id));
+  if (storedDraft?.aiEstimated === draft.aiEstimated) {
+    runTransaction(database, () => updateDraftRow(database, draft, form));
+  }
+}
+
+/** Reports the edits to the lists of drafts, and deletes every empty draft. */
+export function closeDraftEditing(database: Database): void {
+  database.write({ resources: ['draft'], origin: 'local' }, () => {
+    for (const draft of selectDrafts(database).filter(isEmptyDraft)) {
+      discardDraft(database, draft.id);
+    }
+  });
+}
+
+/** Appends to any typed items. Does nothing if the draft was saved, discarded or estimated. */
+export function saveDraftEstimate(database: Database, mealId: string, estimate: FoodItem[]): void {
+  const [draft] = selectDrafts(database, eq(drafts.id, mealId));
+  if (!draft || draft.aiEstimated) {
+    return;
+  }
+  const estimatedItems = estimate.map((item) => ({ ...item, id: database.createId() }));
+  const items = [...draft.items, ...estimatedItems];
+  const form = findDraftForm(database, mealId);
+  database.write({ resources: ['draft'], origin: 'local' }, () =>
+    updateDraftRow(
+      database,
+      { ...draft, items, aiEstimated: true },
+      form && appendEstimate(form, estimatedItems),
+    ),
+  );
 }

@@ -4,8 +4,19 @@ import { getMealTitle } from '@miska/core/meals/meal-title';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { deleteMeal, findMeal, listDrafts, listSavedMeals, saveMeal } from '@/db/meals';
+import {
+  deleteMeal,
+  discardDraft,
+  findMeal,
+  listDrafts,
+  listSavedMeals,
+  type MealUpdate,
+  saveMeal,
+  updateMeal,
+} from '@/db/meals';
+import { showToast } from '@/design-system/Toast';
 import { logMealCopy, type MealCopyRequest } from '@/use-cases/log-meal-copy';
+import { saveServings, type ServingsRequest, undoServings } from '@/use-cases/save-servings';
 
 import { useDatabaseMutation, useDatabaseQuery } from './database';
 import { useUndoToast } from './undo';
@@ -35,6 +46,30 @@ export function useLogMealCopy(): UseMutationResult<Meal, Error, MealCopyRequest
       deleteMeal(database, meal),
     ),
   );
+}
+
+export function useSaveServings(): UseMutationResult<Meal[], Error, ServingsRequest> {
+  const { t } = useTranslation();
+  const showUndoToast = useUndoToast();
+  return useDatabaseMutation(saveServings, (savedMeals, { meal }) => {
+    if (meal.status === 'saved') {
+      showToast({ text: t('mealEditor.changesSaved') });
+      return;
+    }
+    const name = getMealTitle(meal.items);
+    const count = savedMeals.length;
+    const text =
+      count > 1 ? t('mealEditor.loggedForMany', { name, count }) : t('meal.logged', { name });
+    showUndoToast(text, (database) => undoServings(database, meal, savedMeals));
+  });
+}
+
+export function useUpdateMeal(): UseMutationResult<void, Error, MealUpdate> {
+  return useDatabaseMutation(updateMeal);
+}
+
+export function useDiscardDraft(): UseMutationResult<void, Error, string> {
+  return useDatabaseMutation(discardDraft);
 }
 
 export function useDeleteMeal(): UseMutationResult<void, Error, Meal> {

@@ -1,6 +1,6 @@
 import type { Meal } from '@miska/core/meals/meal';
 
-import { findMeal, saveMeal } from '@/db/meals';
+import { saveDraftEstimate } from '@/db/meals';
 
 import type { Session } from './open-session';
 import { runAiAction } from './run-ai-action';
@@ -31,11 +31,5 @@ export async function estimateDraft(session: Session, draft: Meal): Promise<void
     photoBase64: await readPhoto(session, draft),
   };
   const estimate = await runAiAction(session, () => api.estimateMeal(request));
-
-  // The draft can have been saved or discarded while the request was pending.
-  const currentDraft = findMeal(database, draft.id);
-  if (currentDraft?.status === 'pendingReview') {
-    const items = estimate.items.map((item) => ({ ...item, id: database.createId() }));
-    saveMeal(database, { ...currentDraft, items, aiEstimated: true });
-  }
+  saveDraftEstimate(database, draft.id, estimate.items);
 }

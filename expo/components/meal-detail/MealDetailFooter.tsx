@@ -1,0 +1,37 @@
+import type { Meal } from '@miska/core/meals/meal';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { navigateBack } from '@/components/layout/ScreenHeader';
+import { Button } from '@/design-system/Button';
+import { Row } from '@/design-system/Layout';
+import { useCalendar } from '@/hooks/calendar';
+import { useLogMealCopy } from '@/hooks/meals';
+
+export function MealDetailFooter({ meal }: { meal: Meal }): ReactNode {
+  const { t } = useTranslation();
+  const { today } = useCalendar();
+  const { mutate: logCopy, isPending, isSuccess } = useLogMealCopy();
+  return (
+    <Row gap="sm" canWrap>
+      <Button
+        label={t('mealDetail.logAgain')}
+        variant="secondary"
+        isDisabled={isPending || isSuccess}
+        onPress={() => logCopy({ original: meal, date: today }, { onSuccess: navigateBack })}
+        style={styles.button}
+      />
+      <Button
+        label={t('common.edit')}
+        onPress={() => router.navigate(`/meals/${meal.id}/edit`)}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: '45%' },
+});

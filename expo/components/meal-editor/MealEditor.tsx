@@ -1,0 +1,61 @@
+import type { Meal } from '@miska/core/meals/meal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+
+import { DiscardButton } from './DiscardButton';
+import { DraftInput } from './DraftInput';
+import { EditorContext } from './editor-context';
+import { EditorFooter } from './EditorFooter';
+import { EditorGuard } from './EditorGuard';
+import { EstimateNotice } from './EstimateNotice';
+import { ItemList } from './ItemList';
+import { ServingsSection } from './ServingsSection';
+import { TimeSection } from './TimeSection';
+import { useDraftAutosave } from './use-draft-autosave';
+import { useMealEditorStore } from './use-meal-editor-store';
+import { WholeMealSection } from './WholeMealSection';
+
+function getEditorMode({ status, aiEstimated }: Meal): 'edit' | 'review' | 'manual' {
+  if (status === 'saved') {
+    return 'edit';
+  }
+  return aiEstimated ? 'review' : 'manual';
+}
+
+export function MealEditor({ meal }: { meal: Meal }): ReactNode {
+  const { t } = useTranslation();
+  const store = useMealEditorStore(meal);
+  useDraftAutosave(store);
+
+  const initialMeal = store.getState().meal;
+  const mode = getEditorMode(initialMeal);
+  const hasInput = Boolean(
+    initialMeal.inputText || initialMeal.photoUri || initialMeal.recordingUri,
+  );
+  const canEstimate = mode === 'manual' && (hasInput || initialMeal.source !== 'manual');
+
+  return (
+    <EditorContext value={store}>
+      <Screen
+        header={
+          <ScreenHeader
+            title={t(`mealEditor.${mode}Title`)}
+            trailing={mode !== 'edit' && <DiscardButton />}
+          />
+        }
+        footer={<EditorFooter />}
+      >
+        {mode === 'review' && <EstimateNotice meal={initialMeal} />}
+        {canEstimate && <DraftInput />}
+        <ItemList title={canEstimate ? t('mealEditor.input.orManually') : undefined} />
+        <WholeMealSection />
+        <ServingsSection />
+        <TimeSection />
+      </Screen>
+      <EditorGuard />
+    </EditorContext>
+  );
+}
