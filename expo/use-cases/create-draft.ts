@@ -1,27 +1,34 @@
-import { createTimestampOnDate } from '@miska/core/calendar/local-timestamp';
 import type { LocalDate } from '@miska/core/calendar/local-date';
-import { cleanText } from '@miska/core/input/text';
+import { createTimestampOnDate } from '@miska/core/calendar/local-timestamp';
 import { type Meal, toMealTime } from '@miska/core/meals/meal';
 
-import { createMeal } from '@/db/meals';
+import type { Database } from '@/db/database';
+import { createMeal, saveMeal } from '@/db/meals';
 
-import type { Session } from './open-session';
+export type DraftContent = Pick<
+  Meal,
+  'type' | 'source' | 'inputText' | 'photoUri' | 'recordingUri'
+>;
 
-export interface MealInput extends Pick<Meal, 'profileId' | 'type' | 'source'> {
+interface DraftRequest extends DraftContent {
+  profileId: string;
   date: LocalDate;
-  text: string;
 }
 
 /** Stores what the user entered, so that neither a failed AI call nor a terminated app loses it. */
-export function createDraft({ database }: Session, { date, text, ...input }: MealInput): Meal {
+export function createDraft(database: Database, { date, ...content }: DraftRequest): Meal {
   return createMeal(database, {
-    ...input,
+    ...content,
     ...toMealTime(createTimestampOnDate(date, database.getNow())),
     status: 'pendingReview',
-    inputText: cleanText(text) || null,
-    photoUri: null,
-    recordingUri: null,
     aiEstimated: false,
     items: [],
   });
+}
+
+/** Replaces the input of `draft`, which keeps its capture time and its profile. */
+export function updateDraft(database: Database, draft: Meal, content: DraftContent): Meal {
+  const updatedDraft = { ...draft, ...content };
+  saveMeal(database, updatedDraft);
+  return updatedDraft;
 }

@@ -1,73 +1,98 @@
-import { createLocalTimestamp, getTimeOfDay } from '@miska/core/calendar/local-timestamp';
-import { MAX_MEAL_TEXT_LENGTH, type Meal } from '@miska/core/meals/meal';
-import { inferMealType } from '@miska/core/meals/meal-type';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { AiActionsLeft } from '@/components/ai/AiActionsLeft';
 import { ConsentSheet } from '@/components/ai/ConsentSheet';
-import { getEstimateErrorText } from '@/components/ai/estimate-error-text';
-import { useAiAction } from '@/components/ai/use-ai-action';
+import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { MealTypeChips } from '@/components/meals/MealTypeChips';
-import { Button } from '@/design-system/Button';
-import { TextField } from '@/design-system/TextField';
-import { showToast } from '@/design-system/Toast';
+import { useVoiceCapture } from '@/components/voice/use-voice-capture';
+import { Column } from '@/design-system/Layout';
+import { SegmentedControl } from '@/design-system/SegmentedControl';
 import { useCalendar } from '@/hooks/calendar';
-import { useActiveProfile, useSession } from '@/providers/contexts';
-import { createDraft } from '@/use-cases/create-draft';
-import { estimateDraft } from '@/use-cases/estimate-draft';
+import { usePreference, useSetPreferences } from '@/hooks/preferences';
+import { useActiveProfile, useFormatter } from '@/providers/contexts';
 
-function openEditor(draft: Meal): void {
-  router.replace(`/meals/${draft.id}/edit`);
-}
+import { AttachedRecording } from './AttachedRecording';
+import { LogMealFooter } from './LogMealFooter';
+import { PhotoTab } from './PhotoTab';
+import { TextTab } from './TextTab';
+import { useInputDraft } from './use-input-draft';
+import { type LogMealTab, useMealInput } from './use-meal-input';
+import { useMealSubmission } from './use-meal-submission';
+import { VoiceTab } from './VoiceTab';
+
+const TABS: LogMealTab[] = ['photo', 'text', 'voice'];
 
 export function LogMealScreen(): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const { formatDay } = useFormatter();
   const profile = useActiveProfile();
-  const { selectedDate } = useCalendar();
-  const [text, setText] = useState('');
-  const [type, setType] = useState(() =>
-    inferMealType(getTimeOfDay(createLocalTimestamp(new Date()))),
-  );
-  const { runAction, isPending, consentSheetProps } = useAiAction({
-    perform: (draft: Meal) => estimateDraft(session, draft),
-    onSuccess: openEditor,
-    onRefusal: openEditor,
-    onError: (error) => showToast({ text: getEstimateErrorText(t, error) }),
-  });
+  const { selectedDate, today } = useCalendar();
+  const tab = usePreference('lastLogMealTab');
+  const setPreferences = useSetPreferences();
 
-  function estimateMeal(): void {
-    runAction(
-      createDraft(session, {
-        profileId: profile.id,
-        date: selectedDate,
-        type,
-        source: 'text',
-        text,
-      }),
-    );
+  const input = useMealInput(tab);
+  const capture = useVoiceCapture(input);
+  const { storeDraft, discardStoredDraft, hasUnstoredInput } = useInputDraft(input);
+  const submission = useMealSubmission(storeDraft);
+  const [isSuggestionLogged, setIsSuggestionLogged] = useState(false);
+
+  function selectTab(lastLogMealTab: LogMealTab): void {
+    capture.stopCapture();
+    setPreferences({ lastLogMealTab });
+  }
+
+  function handleSuggestionLogged(): void {
+    discardStoredDraft();
+    setIsSuggestionLogged(true);
   }
 
   return (
     <Screen
-      header={<ScreenHeader title={t('logMeal.title')} />}
-      footer={<Button label={t('ai.estimate')} isLoading={isPending} onPress={estimateMeal} />}
+      header={
+        <ScreenHeader
+          title={t('logMeal.title')}
+          subtitle={`${profile.name} · ${formatDay(selectedDate, today)}`}
+        />
+      }
+      footer={
+        <LogMealFooter
+          submission={submission}
+          isInputEmpty={input.isEmpty}
+          isCapturingVoice={capture.isCapturing}
+        />
+      }
     >
-      <TextField
-        label={t('logMeal.description')}
-        value={text}
-        onChangeText={setText}
-        maxLength={MAX_MEAL_TEXT_LENGTH}
-        multiline
-        autoFocus
+      <Column
+        gap="lg"
+        aria-hidden={submission.isBusy}
+        style={[styles.form, submission.isBusy && styles.lockedForm]}
+      >
+        <SegmentedControl
+          label={t('logMeal.inputMethod')}
+          options={TABS.map((value) => ({ value, label: t(`logMeal.tabs.${value}`) }))}
+          value={tab}
+          onChange={selectTab}
+        />
+        {tab === 'photo' && <PhotoTab input={input} />}
+        {tab === 'text' && <TextTab input={input} onSuggestionLogged={handleSuggestionLogged} />}
+        {tab === 'voice' && <VoiceTab input={input} capture={capture} />}
+        <AttachedRecording input={input} />
+        <MealTypeChips value={input.type} onChange={input.setType} />
+      </Column>
+      <ConsentSheet {...submission.consentSheetProps} />
+      <UnsavedChangesGuard
+        hasChanges={(hasUnstoredInput || capture.isCapturing) && !submission.isBusy}
+        isFinished={isSuggestionLogged}
       />
-      <MealTypeChips value={type} onChange={setType} />
-      <AiActionsLeft />
-      <ConsentSheet {...consentSheetProps} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 1 },
+  // An edit during the request would be in neither the draft nor the estimate.
+  lockedForm: { opacity: 0.6, pointerEvents: 'none' },
+});

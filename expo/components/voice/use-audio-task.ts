@@ -4,7 +4,7 @@ import type { AudioTask } from '@/services/voice/voice-input';
 
 interface AudioTaskControls {
   isRunning: boolean;
-  /** Resolves to `null`, without calling `startTask`, if a task is already running. */
+  /** Resolves to `null` if a task is already running, or if an unmount cut this one short. */
   runTask: <Result>(startTask: () => AudioTask<Result>) => Promise<Result | null>;
   stopTask: () => void;
 }
@@ -14,7 +14,12 @@ export function useAudioTask(): AudioTaskControls {
   const taskRef = useRef<AudioTask<unknown> | null>(null);
   const [isRunning, setIsRunning] = useState(false);
 
-  useEffect(() => () => taskRef.current?.stop(), []);
+  useEffect(() => {
+    return () => {
+      taskRef.current?.stop();
+      taskRef.current = null;
+    };
+  }, []);
 
   async function runTask<Result>(startTask: () => AudioTask<Result>): Promise<Result | null> {
     if (taskRef.current) {
@@ -24,7 +29,8 @@ export function useAudioTask(): AudioTaskControls {
     taskRef.current = task;
     setIsRunning(true);
     try {
-      return await task.result;
+      const result = await task.result;
+      return taskRef.current === task ? result : null;
     } finally {
       taskRef.current = null;
       setIsRunning(false);

@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useRuntime } from '@/providers/contexts';
+import type { Photo, PhotoSource } from '@/services/photos/photo-picker';
+
+export interface PhotoPickerControls {
+  pickPhoto: (source: PhotoSource) => void;
+  isPicking: boolean;
+  isPermissionDenied: boolean;
+  hasFailed: boolean;
+}
+
+/** On mount, also delivers a photo that was taken after Android had terminated the app. */
+export function usePhotoPicker(onPhoto: (photo: Photo) => void): PhotoPickerControls {
+  const { photoPicker } = useRuntime().services;
+
+  const { mutate, data, isPending, isError } = useMutation({
+    mutationFn: (source: PhotoSource) => photoPicker.pickPhoto(source),
+    onSuccess(result) {
+      if (result.status === 'picked') {
+        onPhoto(result.photo);
+      }
+    },
+    meta: { hasOwnErrorHandling: true },
+  });
+
+  const { mutate: recoverPendingPhoto } = useMutation({
+    mutationFn: () => photoPicker.recoverPendingPhoto(),
+    onSuccess(photo) {
+      if (photo) {
+        onPhoto(photo);
+      }
+    },
+  });
+  useEffect(() => recoverPendingPhoto(), [recoverPendingPhoto]);
+
+  return {
+    pickPhoto: mutate,
+    isPicking: isPending,
+    isPermissionDenied: data?.status === 'permissionDenied',
+    hasFailed: isError,
+  };
+}
