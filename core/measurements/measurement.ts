@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
-import { localDateSchema } from '../calendar/local-date';
+import { type LocalDate, localDateSchema } from '../calendar/local-date';
 import { createNumberSchema, type NumberRange } from '../input/number';
+
+export const MEASUREMENT_METRICS = [
+  'weightKg',
+  'bodyFatPct',
+  'waistCm',
+  'hipsCm',
+  'chestCm',
+] as const;
+export type MeasurementMetric = (typeof MEASUREMENT_METRICS)[number];
 
 export const MEASUREMENT_RANGES = {
   weightKg: { min: 2, max: 400 },
@@ -9,7 +18,7 @@ export const MEASUREMENT_RANGES = {
   hipsCm: { min: 20, max: 300 },
   chestCm: { min: 20, max: 300 },
   bodyFatPct: { min: 2, max: 75 },
-} satisfies Record<string, NumberRange>;
+} satisfies Record<MeasurementMetric, NumberRange>;
 
 export const measurementDataSchema = z.object({
   date: localDateSchema,
@@ -24,4 +33,17 @@ export type MeasurementData = z.infer<typeof measurementDataSchema>;
 export interface Measurement extends MeasurementData {
   id: string;
   profileId: string;
+}
+
+export interface WeighIn {
+  date: LocalDate;
+  weightKg: number;
+}
+
+export function createEmptyMeasurement(date: LocalDate): MeasurementData {
+  return { date, weightKg: null, waistCm: null, hipsCm: null, chestCm: null, bodyFatPct: null };
+}
+
+export function hasMeasuredValue(measurement: MeasurementData): boolean {
+  return MEASUREMENT_METRICS.some((metric) => measurement[metric] !== null);
 }

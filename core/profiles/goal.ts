@@ -24,10 +24,20 @@ export const goalTargetsSchema = z.object({
 });
 export type GoalTargets = z.infer<typeof goalTargetsSchema>;
 
+export type GoalMetric = keyof GoalTargets;
+export const GOAL_METRICS = goalTargetsSchema.keyof().options;
+
 export const goalDataSchema = goalTargetsSchema.extend({ effectiveDate: localDateSchema });
 export type GoalData = z.infer<typeof goalDataSchema>;
 
-const NO_TARGETS: GoalTargets = { kcal: 0, proteinG: 0, carbsG: 0, fatG: 0, waterMl: 0, steps: 0 };
+export const NO_TARGETS: GoalTargets = {
+  kcal: 0,
+  proteinG: 0,
+  carbsG: 0,
+  fatG: 0,
+  waterMl: 0,
+  steps: 0,
+};
 
 /** Two phones that set a goal for the same date derive the same id, so the records merge. */
 export function deriveGoalId(profileId: string, effectiveDate: LocalDate): string {
@@ -45,4 +55,8 @@ export function getTargetsOnDate(goals: readonly GoalData[], date: LocalDate): G
   }
   const { kcal, proteinG, carbsG, fatG, waterMl, steps } = goal;
   return { kcal, proteinG, carbsG, fatG, waterMl, steps };
+}
+
+export function areTargetsEqual(first: GoalTargets, second: GoalTargets): boolean {
+  return GOAL_METRICS.every((metric) => first[metric] === second[metric]);
 }

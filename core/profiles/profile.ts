@@ -44,3 +44,8 @@ export function findActiveProfile(
 ): Profile | undefined {
   return profiles.find((profile) => profile.id === activeProfileId) ?? profiles[0];
 }
+
+export function pickUnusedColor(profiles: readonly Pick<Profile, 'color'>[]): string {
+  const usedColors = profiles.map((profile) => profile.color);
+  return PROFILE_COLORS.find((color) => !usedColors.includes(color)) ?? PROFILE_COLORS[0];
+}

@@ -1,9 +1,11 @@
 import type { DateRange } from '@miska/core/calendar/local-date';
-import type { Measurement } from '@miska/core/measurements/measurement';
+import type { Measurement, MeasurementData, WeighIn } from '@miska/core/measurements/measurement';
+import { and, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { listRecords } from './record-queries';
+import { findRecord, listRecords } from './record-queries';
 import { saveRecord } from './record-writes';
+import { records } from './schema';
 
 /** Lists measurements in ascending `date` order. Without `range`, reads the whole history. */
 export function listMeasurements(
@@ -12,6 +14,45 @@ export function listMeasurements(
   range?: DateRange,
 ): Measurement[] {
   return listRecords(database, 'measurement', profileId, range);
+}
+
+function selectNewest(
+  database: Database,
+  profileId: string,
+  condition: SQL,
+  limit: number,
+): Measurement[] {
+  return database.orm
+    .select({ id: records.id, data: records.data })
+    .from(records)
+    .where(and(eq(records.type, 'measurement'), eq(records.profileId, profileId), condition))
+    .orderBy(desc(records.localDate), desc(sql`rowid`))
+    .limit(limit)
+    .all()
+    .map(({ id, data }) => ({ id, profileId, ...(data as MeasurementData) }));
+}
+
+/** Lists at most `limit` measurements, newest first. */
+export function listRecentMeasurements(
+  database: Database,
+  profileId: string,
+  limit: number,
+): Measurement[] {
+  return selectNewest(database, profileId, isNotNull(records.data), limit);
+}
+
+/** Lists at most `limit` measurements that have a weight, newest first. */
+export function listRecentWeighIns(
+  database: Database,
+  profileId: string,
+  limit: number,
+): WeighIn[] {
+  const hasWeight = isNotNull(sql`json_extract(${records.data}, '$.weightKg')`);
+  return selectNewest(database, profileId, hasWeight, limit) as WeighIn[];
+}
+
+export function findMeasurement(database: Database, id: string): Measurement | null {
+  return findRecord(database, 'measurement', id);
 }
 
 export function saveMeasurement(database: Database, { id, profileId, ...data }: Measurement): void {

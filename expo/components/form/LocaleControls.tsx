@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/design-system/Card';
-import { Column } from '@/design-system/Layout';
 import { SegmentedControl } from '@/design-system/SegmentedControl';
-import { Text } from '@/design-system/Text';
 import { usePreference } from '@/hooks/preferences';
 import type { Preferences } from '@/stores/preferences-store';
+
+import { FieldGroup } from './FieldGroup';
 
 interface LocaleControlsProps {
   onChange: (update: Partial<Pick<Preferences, 'language' | 'units'>>) => void;
@@ -21,10 +21,7 @@ export function LocaleControls({ onChange }: LocaleControlsProps): ReactNode {
 
   return (
     <Card gap="lg">
-      <Column gap="sm">
-        <Text variant="captionStrong" color="textSecondary">
-          {t('common.language')}
-        </Text>
+      <FieldGroup label={t('common.language')}>
         <SegmentedControl
           label={t('common.language')}
           options={languageSchema.options.map((value) => ({
@@ -34,11 +31,8 @@ export function LocaleControls({ onChange }: LocaleControlsProps): ReactNode {
           value={language}
           onChange={(value) => onChange({ language: value })}
         />
-      </Column>
-      <Column gap="sm">
-        <Text variant="captionStrong" color="textSecondary">
-          {t('common.units')}
-        </Text>
+      </FieldGroup>
+      <FieldGroup label={t('common.units')}>
         <SegmentedControl
           label={t('common.units')}
           options={unitSystemSchema.options.map((value) => ({
@@ -48,7 +42,7 @@ export function LocaleControls({ onChange }: LocaleControlsProps): ReactNode {
           value={units}
           onChange={(value) => onChange({ units: value })}
         />
-      </Column>
+      </FieldGroup>
     </Card>
   );
 }

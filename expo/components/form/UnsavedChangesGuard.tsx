@@ -10,12 +10,15 @@ interface UnsavedChangesGuardProps {
   hasChanges: boolean;
   /** Set after a save or a deletion. The screen then closes, once the guard is off. */
   isFinished: boolean;
+  /** Closes the screen, by default by going back. Its identity must be stable across renders. */
+  onFinish?: () => void;
 }
 
 /** Asks before Back, a swipe or Android's back button discards what the user typed. */
 export function UnsavedChangesGuard({
   hasChanges,
   isFinished,
+  onFinish = navigateBack,
 }: UnsavedChangesGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,9 +28,9 @@ export function UnsavedChangesGuard({
 
   useEffect(() => {
     if (isFinished) {
-      navigateBack();
+      onFinish();
     }
-  }, [isFinished]);
+  }, [isFinished, onFinish]);
 
   if (!blockedAction) {
     return null;

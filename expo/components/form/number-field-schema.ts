@@ -38,3 +38,42 @@ export function createQuantityFieldSchema(
   };
   return createNumberFieldSchema(t, range).transform((value) => convertToMetric(value, unit));
 }
+
+/** Parses `knownText` to `knownValue`, and any other text with `schema`. */
+function addKnownText<Value, KnownValue>(
+  schema: z.ZodType<Value, string>,
+  knownText: string,
+  knownValue: KnownValue,
+): z.ZodType<Value | KnownValue, string> {
+  return z.string().transform((text, context) => {
+    if (text.trim() === knownText) {
+      return knownValue;
+    }
+    const result = schema.safeParse(text);
+    if (!result.success) {
+      result.error.issues.forEach(({ message }) => context.addIssue({ code: 'custom', message }));
+      return z.NEVER;
+    }
+    return result.data;
+  });
+}
+
+/** Parses an empty field to `emptyValue`. */
+export function allowEmpty<EmptyValue extends number | null>(
+  schema: z.ZodType<number, string>,
+  emptyValue: EmptyValue,
+): z.ZodType<number | EmptyValue, string> {
+  return addKnownText(schema, '', emptyValue);
+}
+
+/**
+ * Returns `storedValue` while the field holds `initialText`. That text is converted and rounded, so
+ * parsing it would change a value that the user did not edit.
+ */
+export function preserveStoredValue<Value>(
+  schema: z.ZodType<Value, string>,
+  initialText: string,
+  storedValue: Value,
+): z.ZodType<Value, string> {
+  return addKnownText(schema, initialText, storedValue);
+}

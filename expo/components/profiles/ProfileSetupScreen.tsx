@@ -1,28 +1,27 @@
-import { PROFILE_COLORS } from '@miska/core/profiles/profile';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMutateOnce } from '@/components/form/use-mutate-once';
+import { Introduction } from '@/components/layout/Introduction';
 import { Screen } from '@/components/layout/Screen';
-import { createProfile } from '@/db/profiles';
 import { Button } from '@/design-system/Button';
-import { TextField } from '@/design-system/TextField';
-import { useDatabaseMutation } from '@/hooks/database';
+import { useCreateProfile } from '@/hooks/profiles';
 
+import { GoalFields } from './GoalFields';
+import { ProfileFields } from './ProfileFields';
+import { useNewProfileForm } from './use-new-profile-form';
+
+/** Creates the first profile. The route guard then replaces this screen with Today. */
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
-  const [name, setName] = useState('');
-  const { mutate: saveProfile } = useDatabaseMutation(createProfile);
-  const profile = {
-    name,
-    birthYear: null,
-    sex: 'unspecified',
-    heightCm: null,
-    color: PROFILE_COLORS[0],
-  } as const;
+  const form = useNewProfileForm();
+  const createProfile = useMutateOnce(useCreateProfile());
 
   return (
-    <Screen footer={<Button label={t('common.save')} onPress={() => saveProfile(profile)} />}>
-      <TextField label={t('profiles.name')} value={name} onChangeText={setName} />
+    <Screen footer={<Button label={t('common.save')} onPress={form.handleSubmit(createProfile)} />}>
+      <Introduction title={t('profiles.setup.title')} text={t('profiles.setup.text')} />
+      <ProfileFields form={form} />
+      <GoalFields form={form} hint={t('profiles.goals.newHint')} />
     </Screen>
   );
 }

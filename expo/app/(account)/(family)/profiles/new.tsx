@@ -1,0 +1,1 @@
+export { AddProfileScreen as default } from '@/components/profiles/AddProfileScreen';
