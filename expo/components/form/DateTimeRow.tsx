@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/design-system/ListRow';
-import { useFormatter, useRuntime } from '@/providers/contexts';
+
+import { DateTimeDialog } from './DateTimeDialog';
 
 interface DateTimeRowProps {
   mode: 'date' | 'time';
@@ -14,8 +15,6 @@ interface DateTimeRowProps {
 /** A list row that opens the system's picker. It offers no future date. */
 export function DateTimeRow({ mode, value, valueText, onChange }: DateTimeRowProps): ReactNode {
   const { t } = useTranslation();
-  const { localeTag } = useFormatter();
-  const { DateTimePicker } = useRuntime().services;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   return (
@@ -25,19 +24,12 @@ export function DateTimeRow({ mode, value, valueText, onChange }: DateTimeRowPro
         value={valueText}
         onPress={() => setIsPickerVisible(true)}
       />
-      <DateTimePicker
+      <DateTimeDialog
         isVisible={isPickerVisible}
         mode={mode}
         value={value}
-        maximumDate={mode === 'date' ? new Date() : undefined}
-        locale={localeTag}
-        confirmLabel={t('common.done')}
-        cancelLabel={t('common.cancel')}
-        onConfirm={(pickedValue) => {
-          setIsPickerVisible(false);
-          onChange(pickedValue);
-        }}
-        onCancel={() => setIsPickerVisible(false)}
+        onChange={onChange}
+        onClose={() => setIsPickerVisible(false)}
       />
     </>
   );

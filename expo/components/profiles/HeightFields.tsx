@@ -36,6 +36,7 @@ export function HeightFields(): ReactNode {
       <FormField
         control={control}
         name="height.inches"
+        dependentName="height.feet"
         label={t('profiles.heightInches')}
         inputMode="decimal"
       />

@@ -1,0 +1,1 @@
+export { EditMeasurementScreen as default } from '@/components/measurements/EditMeasurementScreen';

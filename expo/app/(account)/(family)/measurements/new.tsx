@@ -1,0 +1,1 @@
+export { AddMeasurementScreen as default } from '@/components/measurements/AddMeasurementScreen';
