@@ -22,7 +22,7 @@ export const DEFAULT_RATE_LIMITS = {
 };
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one event for `key`, and throws `rate_limited` if that exceeds the limit. */
   consume(key: string): Promise<void>;
   /** Throws `rate_limited` if `key` has reached the limit. Counts nothing. */

@@ -13,7 +13,7 @@ const CLIENT_ID = 'test.miska.app';
 const TEAM_ID = 'TEAM123456';
 const SIGNING_KEY_ID = 'signing-key';
 
-export interface AppleMock {
+interface AppleMock {
   url: string;
   config: AppleConfig;
   issuedRefreshTokens: string[];

@@ -9,7 +9,7 @@ export const MOCK_ESTIMATE_ITEMS: FoodItem[] = [
   { name: 'Boiled eggs', grams: 100, kcal: 155, proteinG: 13, carbsG: 1, fatG: 11 },
   { name: 'Toast', grams: 30, kcal: 80, proteinG: 3, carbsG: 15, fatG: 1 },
 ];
-export const MOCK_COACH_REPLY = 'Add a portion of vegetables to dinner.';
+const MOCK_COACH_REPLY = 'Add a portion of vegetables to dinner.';
 
 interface ChatRequest {
   path: string | undefined;

@@ -10,7 +10,7 @@ interface ScriptResult {
   stderr: string;
 }
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** Sends `signal` and returns the exit code, which is `null` if the signal ended the process. */
   stop(signal: NodeJS.Signals): Promise<number | null>;

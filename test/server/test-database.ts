@@ -6,7 +6,7 @@ import {
   runAdminStatement,
 } from '@dev/server/local-database';
 
-export interface TestDatabase {
+interface TestDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;
