@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { hasErrorCode } from '@/api/api-error';
 import { useSetAiConsent } from '@/hooks/account';
@@ -17,6 +17,7 @@ interface AiActionOptions<Input> {
 }
 
 interface AiAction<Input> {
+  /** Does nothing while an earlier call is pending. */
   runAction: (input: Input) => void;
   isPending: boolean;
   /** For a `ConsentSheet` on the calling screen. */
@@ -29,9 +30,14 @@ export function useAiAction<Input extends object>(
 ): AiAction<Input> {
   const [inputAwaitingConsent, setInputAwaitingConsent] = useState<Input | null>(null);
   const { mutate: setAiConsent } = useSetAiConsent();
+  // `isPending` changes only with the next render, which a double tap can precede.
+  const isRunningRef = useRef(false);
   const { mutate, isPending } = useMutation({
     mutationFn: options.perform,
     meta: { hasOwnErrorHandling: true },
+    onSettled: () => {
+      isRunningRef.current = false;
+    },
   });
 
   function handleError(error: Error, input: Input): void {
@@ -46,6 +52,10 @@ export function useAiAction<Input extends object>(
   }
 
   function runAction(input: Input): void {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
     mutate(input, { onSuccess: () => options.onSuccess(input), onError: handleError });
   }
 
