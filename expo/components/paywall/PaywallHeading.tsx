@@ -18,6 +18,7 @@ export function PaywallHeading(): ReactNode {
 
   return (
     <Introduction
+      hasLogo={plan === 'pro' && reason === 'general'}
       title={t(`paywall.headings.${plan}.${reason}.title`)}
       text={t(`paywall.headings.${plan}.${reason}.text`)}
     />

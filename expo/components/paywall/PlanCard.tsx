@@ -38,6 +38,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
       accessible
       aria-label={labelParts.join(', ')}
       gap="sm"
+      justify="space-between"
       flex={isCompact ? undefined : 1}
       style={{ backgroundColor: colors[background] }}
     >

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/design-system/Toast';
-import { useIsConnected } from '@/hooks/network';
 import { useSession } from '@/providers/contexts';
 import { getErrorText } from '@/providers/error-text';
 import { BillingError, type PlanOffer } from '@/services/billing/billing';
@@ -23,11 +22,9 @@ export interface BillingActions {
   hasUndeliveredReceipt: boolean;
 }
 
-/** The connection state is in the key, so the offers load again on reconnect. */
 export function usePlanOffers(): UseQueryResult<PlanOffer[]> {
   const { billing } = useSession().services;
-  const isConnected = useIsConnected();
-  return useQuery({ queryKey: ['planOffers', isConnected], queryFn: () => billing.getPlans() });
+  return useQuery({ queryKey: ['planOffers'], queryFn: () => billing.getPlans() });
 }
 
 function getBillingErrorText(t: TFunction, error: Error): string {
