@@ -123,7 +123,7 @@ export const mockServer = setupServer(
     return createPlanResponse(receipt);
   }),
   http.post(`${API_URL}/ai/coach`, async ({ request }) => {
-    const coachRequest = coachRequestSchema.strict().parse(await request.json());
+    const coachRequest = coachRequestSchema.parse(await request.json());
     backend.coachRequests.push(coachRequest);
     return createCoachResponse(coachRequest);
   }),
