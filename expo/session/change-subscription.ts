@@ -1,6 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { DatabaseChange, Resource } from '@/db/database';
+import { disconnectDeletedHealthProfile } from '@/use-cases/connect-health-store';
 import { deleteExpiredFiles } from '@/use-cases/delete-expired-files';
 import type { Session } from '@/use-cases/open-session';
 import { publishSnapshot } from '@/use-cases/publish-snapshot';
@@ -37,6 +38,9 @@ function handleChange(session: Session, queryClient: QueryClient, change: Databa
   }
   if (isAnyChanged(change, RESOURCES_WITH_FILES)) {
     runInBackground(deleteExpiredFiles, session);
+  }
+  if (isAnyChanged(change, ['profile'])) {
+    runInBackground(disconnectDeletedHealthProfile, session);
   }
   // Watch messages wait for the end of the first pull.
   if (isAnyChanged(change, ['syncState'])) {

@@ -3,7 +3,9 @@ import { AppState } from 'react-native';
 
 import { getAccount, updateAccount } from '@/db/account-cache';
 import { getDeviceTimeZone } from '@/i18n/device-locale';
+import { disconnectDeletedHealthProfile } from '@/use-cases/connect-health-store';
 import { deleteExpiredFiles } from '@/use-cases/delete-expired-files';
+import { refreshHealthDays } from '@/use-cases/fetch-health-days';
 import type { Session } from '@/use-cases/open-session';
 import { publishSnapshot } from '@/use-cases/publish-snapshot';
 import { receiveWatchMessages } from '@/use-cases/receive-watch-messages';
@@ -25,6 +27,8 @@ function handleForeground(session: Session): void {
   runInBackground(receiveWatchMessages, session);
   runInBackground(publishSnapshot, session);
   runInBackground(deleteExpiredFiles, session);
+  runInBackground(disconnectDeletedHealthProfile, session);
+  runInBackground(refreshHealthDays, session);
   void session.syncScheduler.requestSync();
 }
 

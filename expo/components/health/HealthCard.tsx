@@ -1,6 +1,18 @@
 import type { ReactNode } from 'react';
 
-// TODO: not implemented.
+import { useHealthProfile, useIsHealthConnected } from '@/hooks/health';
+import { useActiveProfile } from '@/providers/contexts';
+
+import { ConnectPromptCard } from './ConnectPromptCard';
+import { HealthTotalsCard } from './HealthTotalsCard';
+
 export function HealthCard(): ReactNode {
-  return null;
+  const profile = useActiveProfile();
+  const healthProfile = useHealthProfile();
+  const isConnected = useIsHealthConnected(profile.id);
+
+  if (healthProfile && healthProfile.id !== profile.id) {
+    return null;
+  }
+  return isConnected ? <HealthTotalsCard /> : <ConnectPromptCard />;
 }
