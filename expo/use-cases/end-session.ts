@@ -9,10 +9,10 @@ export function endSession(
   signOutReason: AuthState['signOutReason'],
 ): void {
   // A late response can concern an account that is no longer the signed-in one.
-  if (authStore.getState().accountId === accountId) {
-    authStore.setState({ accountId: null, signOutReason });
-  }
-  if (signOutReason === 'accountDeleted') {
-    authStore.setState({ accountIdToErase: accountId });
-  }
+  const isSignedIn = authStore.getState().accountId === accountId;
+  // One write, so that termination cannot end the session without scheduling the erasure.
+  authStore.setState({
+    ...(isSignedIn && { accountId: null, signOutReason }),
+    ...(signOutReason === 'accountDeleted' && { accountIdToErase: accountId }),
+  });
 }

@@ -3,6 +3,7 @@ import type { SignInResponse } from '@miska/core/contract/auth';
 
 import { getAccount, hasAccount, storeAccount, updateAccount } from '@/db/account-cache';
 import { runTransaction } from '@/db/database';
+import { listProfiles } from '@/db/profiles';
 import { getDeviceTimeZone } from '@/i18n/device-locale';
 import type { Preferences } from '@/stores/preferences-store';
 
@@ -32,9 +33,14 @@ async function completeSignIn(
     updateAccount(database, buildAccountUpdate(account, preferencesStore.getState()));
   });
 
+  const { language, units, activeProfileId } = getAccount(database);
   if (isNewPhone) {
-    const { language, units, activeProfileId } = getAccount(database);
-    preferencesStore.setState({ language, units, activeProfileId });
+    preferencesStore.setState({ language, units });
+  }
+  // The stored `activeProfileId` can belong to the account that was signed in before.
+  const storedProfileId = preferencesStore.getState().activeProfileId;
+  if (!listProfiles(database).some((profile) => profile.id === storedProfileId)) {
+    preferencesStore.setState({ activeProfileId });
   }
   preferencesStore.setState({ onboardingChoices: {} });
   authStore.setState({ accountId: account.id, signOutReason: null });
