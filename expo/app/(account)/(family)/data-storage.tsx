@@ -1,0 +1,1 @@
+export { DataStorageScreen as default } from '@/components/legal/DataStorageScreen';

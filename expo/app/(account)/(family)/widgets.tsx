@@ -1,0 +1,1 @@
+export { WidgetGuideScreen as default } from '@/components/settings/WidgetGuideScreen';
