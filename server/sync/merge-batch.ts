@@ -22,7 +22,14 @@ interface MergeState {
   /** The stored versions, updated with the writes of the batch so far. */
   versionsById: Map<string, RecordVersion>;
   writesById: Map<string, RecordWrite>;
+  /** The records that a phone holds under another profile until it pulls the winning version. */
+  supersededMoveIds: string[];
   maxProfileCount: number;
+}
+
+interface MergeResult extends Pick<MergeState, 'supersededMoveIds'> {
+  results: PushResult[];
+  writes: RecordWrite[];
 }
 
 const ACCEPTED: Outcome = { status: 'accepted' };
@@ -51,6 +58,9 @@ function addWrite(state: MergeState, record: SyncRecord): void {
 function writeIfNewer(state: MergeState, record: SyncRecord): Outcome {
   const current = state.versionsById.get(record.id);
   if (current && !isNewer(record, current)) {
+    if (record.profileId !== current.profileId) {
+      state.supersededMoveIds.push(record.id);
+    }
     return SUPERSEDED;
   }
   addWrite(state, record);
@@ -122,10 +132,11 @@ export function mergeBatch(
   batch: readonly BatchEntry[],
   storedVersions: readonly RecordVersion[],
   maxProfileCount: number,
-): { results: PushResult[]; writes: RecordWrite[] } {
+): MergeResult {
   const state: MergeState = {
     versionsById: new Map(storedVersions.map((version) => [version.id, version])),
     writesById: new Map(),
+    supersededMoveIds: [],
     maxProfileCount,
   };
   const indexedEntries = [...batch.entries()];
@@ -136,5 +147,9 @@ export function mergeBatch(
     const outcome: Outcome = record ? mergeRecord(state, record) : { status: 'rejected', code };
     results[index] = { id, ...outcome };
   }
-  return { results, writes: [...state.writesById.values()] };
+  return {
+    results,
+    writes: [...state.writesById.values()],
+    supersededMoveIds: state.supersededMoveIds,
+  };
 }

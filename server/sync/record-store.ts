@@ -64,6 +64,18 @@ export async function writeRecords(
     .where(eq(accounts.id, account.id));
 }
 
+/** Makes the records leave a tombstone when their profile is deleted. */
+export async function markAsMoved(
+  transaction: Transaction,
+  accountId: string,
+  recordIds: string[],
+): Promise<void> {
+  await transaction
+    .update(records)
+    .set({ hasMoved: true })
+    .where(and(eq(records.accountId, accountId), inArray(records.id, recordIds)));
+}
+
 /** Takes no revision: a phone erases a profile's content when it pulls the profile's tombstone. */
 export async function eraseProfileContent(
   transaction: Transaction,
