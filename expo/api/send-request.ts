@@ -43,27 +43,26 @@ async function fetchJson(
   }
 }
 
+export function parseResponse<Result>(schema: z.ZodType<Result>, json: unknown): Result {
+  const parsed = schema.safeParse(json);
+  if (!parsed.success) {
+    throw new ApiError(
+      'service_unavailable',
+      `Response violates the contract: ${parsed.error.message}`,
+    );
+  }
+  return parsed.data;
+}
+
 /** Rejects only with `ApiError`. */
 export async function sendRequest<Result>(
   apiUrl: string,
   request: ApiRequest<Result>,
 ): Promise<Result> {
   const { isOk, json } = await fetchJson(apiUrl, request);
-
-  function parseBody<Body>(schema: z.ZodType<Body>): Body {
-    const parsed = schema.safeParse(json);
-    if (!parsed.success) {
-      throw new ApiError(
-        'service_unavailable',
-        `Response to ${request.path} is not in the contract`,
-      );
-    }
-    return parsed.data;
-  }
-
   if (!isOk) {
-    const { code, message } = parseBody(errorResponseSchema);
+    const { code, message } = parseResponse(errorResponseSchema, json);
     throw new ApiError(code, message);
   }
-  return parseBody(request.responseSchema);
+  return parseResponse(request.responseSchema, json);
 }

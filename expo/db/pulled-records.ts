@@ -51,7 +51,10 @@ function isAlreadyStored(record: SyncRecord, row: RecordRow): boolean {
 }
 
 /** Stores the pulled records that win over this phone's rows, together with the page's cursor. */
-export function applyPulledPage(database: Database, page: PullResponse): void {
+export function applyPulledPage(
+  database: Database,
+  page: Pick<PullResponse, 'records' | 'cursor'>,
+): void {
   const rowsById = getRowsById(database, page.records);
   const winningRecords: SyncRecord[] = [];
   const winningRowIds: string[] = [];

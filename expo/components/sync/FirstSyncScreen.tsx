@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { hasErrorCode } from '@/api/api-error';
 import { Introduction } from '@/components/layout/Introduction';
 import { Screen } from '@/components/layout/Screen';
+import { SignOutButton } from '@/components/settings/SignOutButton';
 import { Button } from '@/design-system/Button';
 import { Column } from '@/design-system/Layout';
 import { spacing, TOUCH_TARGET_SIZE } from '@/design-system/tokens';
@@ -48,6 +49,7 @@ export function FirstSyncScreen(): ReactNode {
           )}
         </Column>
       </Column>
+      <SignOutButton />
     </Screen>
   );
 }
