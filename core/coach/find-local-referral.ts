@@ -1,12 +1,11 @@
-import { type LocalDate, parseLocalDate } from '../calendar/local-date';
+import type { LocalDate } from '../calendar/local-date';
+import { ADULT_AGE, calculateAge } from '../profiles/age';
 import { classifyQuestion } from './classify-question';
 import { isWeightLossQuestion } from './is-weight-loss-question';
 
-const ADULT_AGE = 18;
-
 /** A profile has no birthday, so it may still be under 18 in the year in which it turns 18. */
 function canBeMinor(birthYear: number | null, today: LocalDate): boolean {
-  return birthYear !== null && parseLocalDate(today).getFullYear() - birthYear <= ADULT_AGE;
+  return birthYear !== null && calculateAge(birthYear, today) <= ADULT_AGE;
 }
 
 /** Returns the referral that the phone gives without a request, or `null` to ask the server. */
