@@ -91,6 +91,16 @@ describe('the iOS project', () => {
     expect(groups.map((group) => group.props.path)).toEqual([expectedDirectory, '_shared']);
   });
 
+  // Xcode excludes each listed path, relative to the group. The plugin lists paths that do not exist.
+  it('excludes no shared source from any target', () => {
+    const [sharedGroup] = getTarget('Miska').props.fileSystemSynchronizedGroups;
+    const excludedPaths = sharedGroup.props.exceptions
+      .flatMap((exceptionSet) => exceptionSet.props.membershipExceptions)
+      .filter((filePath) => existsSync(path.join(projectDirectory, 'targets/_shared', filePath)));
+
+    expect(excludedPaths).toEqual([]);
+  });
+
   it.each(['MiskaWidget', 'MiskaWatch', 'MiskaWatchWidget'])(
     'entitles %s to the app group only',
     (targetName) => {
