@@ -1,3 +1,4 @@
+import { toLocalDate } from '@miska/core/calendar/local-date';
 import type { WatchContext, WidgetSnapshot } from '@miska/core/contract/watch';
 import { findActiveProfile } from '@miska/core/profiles/profile';
 
@@ -8,18 +9,14 @@ import { listAcknowledgedIds } from '@/db/watch-receipts';
 import type { AppRuntime } from './app-runtime';
 import type { Session } from './open-session';
 
-function buildSnapshot({
-  accountId,
-  database,
-  calendarStore,
-  preferencesStore,
-}: Session): WidgetSnapshot | null {
+function buildSnapshot({ accountId, database, preferencesStore }: Session): WidgetSnapshot | null {
   const { activeProfileId, units, language } = preferencesStore.getState();
   const profile = findActiveProfile(listProfiles(database), activeProfileId);
   if (!profile) {
     return null;
   }
-  const summary = getDailySummary(database, profile.id, calendarStore.getState().today);
+  // Not `calendarStore`: a watch message can resume the app before the midnight timer has fired.
+  const summary = getDailySummary(database, profile.id, toLocalDate(database.getNow()));
   return {
     accountId,
     profileId: profile.id,

@@ -8,7 +8,7 @@ import { createMeal } from '@/db/meals';
 import { listProfiles } from '@/db/profiles';
 import { getSyncState } from '@/db/sync-state';
 import { recordWatchReceipt } from '@/db/watch-receipts';
-import { createWaterEntry } from '@/db/water-entries';
+import { saveWaterEntry } from '@/db/water-entries';
 
 import type { Session } from './open-session';
 import { readWatchInbox } from './watch-inbox';
@@ -21,7 +21,8 @@ function storeMessage(database: Database, message: WatchMessage): void {
   }
   const timestamp = createTimestampAtOffset(message.occurredAtMs, message.utcOffsetMinutes);
   if (message.kind === 'water') {
-    createWaterEntry(database, { ...timestamp, profileId, ml: message.ml });
+    // A restored backup can hold a message whose entry has synced since. The same id merges them.
+    saveWaterEntry(database, { ...timestamp, id: message.id, profileId, ml: message.ml });
     return;
   }
   createMeal(database, {
