@@ -20,7 +20,7 @@ export interface MealForm {
   portion: number;
   /** What the whole-meal portion scales from. `null` stands for the current values. */
   portionBaseline: Pick<MealForm, 'items' | 'portion'> | null;
-  /** `null` unless the user is typing the total weight. */
+  /** The total weight as typed. Any other change of the items resets it to `null`. */
   totalGramsText: string | null;
   /** Never empty. The first profile owns the edited meal, and each other one gets a copy. */
   servings: Serving[];

@@ -2,6 +2,7 @@ import type { DateRange } from '@miska/core/calendar/local-date';
 import type { FoodItem } from '@miska/core/meals/food-item';
 import type { Meal, MealData, MealTime } from '@miska/core/meals/meal';
 import { appendEstimate, type MealForm } from '@miska/core/meals/meal-form';
+import { hasMealInput } from '@miska/core/meals/meal-input';
 import { eq, type SQL } from 'drizzle-orm';
 
 import {
@@ -66,8 +67,7 @@ function selectDrafts(database: Database, condition?: SQL): Meal[] {
 
 /** A manual entry that was opened and holds nothing. */
 function isEmptyDraft(draft: Meal): boolean {
-  const hasInput = Boolean(draft.inputText || draft.photoUri || draft.recordingUri);
-  return draft.source === 'manual' && draft.items.length === 0 && !hasInput;
+  return draft.source === 'manual' && draft.items.length === 0 && !hasMealInput(draft);
 }
 
 /** Lists the non-empty drafts of every profile, oldest first. */

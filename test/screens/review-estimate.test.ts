@@ -71,7 +71,7 @@ describe('amounts', () => {
   it('saves an implausible value unchanged after a hint', async () => {
     await renderEditor(phone, ESTIMATED_DRAFT);
     await editEggs('Calories', '1550');
-    expect(screen.getByText(/more calories than any food/)).toBeOnTheScreen();
+    expect(screen.getByText(/too many calories for this weight/)).toBeOnTheScreen();
 
     await pressControl('Save');
 
@@ -86,8 +86,14 @@ describe('a deleted item', () => {
     await pressControl('Delete item');
   });
 
-  it('leaves the total', () => {
+  it('is subtracted from the total', () => {
     expect(screen.getByLabelText(/^Total 80 kcal/)).toBeOnTheScreen();
+  });
+
+  it('offers no Undo after the editor has closed', async () => {
+    await pressControl('Back');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('returns to its index on Undo', async () => {

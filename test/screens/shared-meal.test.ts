@@ -16,9 +16,15 @@ import { createProfile } from '@/db/profiles';
 let phone;
 let dad;
 
+/** A later `createdAt` keeps Mum the first profile, and so the active one. */
+function addProfile(name) {
+  jest.advanceTimersByTime(1);
+  return createProfile(phone.database, buildProfile({ name }));
+}
+
 beforeEach(async () => {
   phone = await createSignedInPhone({ account: { plan: 'pro' } });
-  dad = createProfile(phone.database, buildProfile({ name: 'Dad' }));
+  dad = addProfile('Dad');
 });
 
 async function selectPortion(profileName, portionLabel) {
@@ -27,9 +33,7 @@ async function selectPortion(profileName, portionLabel) {
 }
 
 it('logs one typed dinner for four in 6 taps and one AI action', async () => {
-  const children = ['Son', 'Daughter'].map((name) =>
-    createProfile(phone.database, buildProfile({ name })),
-  );
+  const children = ['Son', 'Daughter'].map(addProfile);
   await renderApp(phone.services);
 
   await pressControl('Log meal');

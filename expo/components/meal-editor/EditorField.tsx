@@ -19,7 +19,6 @@ export function EditorField({ itemId, field, value, ...props }: EditorFieldProps
   const ownFocusRequest = useEditor(({ focusRequest }) =>
     focusRequest?.field === field && focusRequest.itemId === itemId ? focusRequest : null,
   );
-  const isNumeric = field !== 'name';
 
   useEffect(() => {
     if (ownFocusRequest) {
@@ -33,8 +32,9 @@ export function EditorField({ itemId, field, value, ...props }: EditorFieldProps
       ref={inputRef}
       value={typeof value === 'number' ? formatDecimal(value) : value}
       autoFocus={ownFocusRequest !== null}
-      inputMode={isNumeric ? 'decimal' : 'text'}
-      selectTextOnFocus={isNumeric}
+      inputMode={field === 'name' ? 'text' : 'decimal'}
+      // Android also selects on the next layout, so with typed text a digit would be overwritten.
+      selectTextOnFocus={typeof value === 'number'}
     />
   );
 }

@@ -14,7 +14,7 @@ import { EditorField } from './EditorField';
 import { ItemNumberField } from './ItemNumberField';
 
 /** At font scale 1. A field that does not fit wraps to the next line. */
-const MIN_FIELD_WIDTHS = { name: 160, kcal: 120, macro: 78 };
+const MIN_FIELD_WIDTHS = { name: 160, kcal: 120, macro: 88 };
 
 export function ItemFields({ item }: { item: ItemForm }): ReactNode {
   const { t } = useTranslation();

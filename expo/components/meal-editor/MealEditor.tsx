@@ -1,4 +1,5 @@
 import type { Meal } from '@miska/core/meals/meal';
+import { hasMealInput } from '@miska/core/meals/meal-input';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,10 +33,8 @@ export function MealEditor({ meal }: { meal: Meal }): ReactNode {
 
   const initialMeal = store.getState().meal;
   const mode = getEditorMode(initialMeal);
-  const hasInput = Boolean(
-    initialMeal.inputText || initialMeal.photoUri || initialMeal.recordingUri,
-  );
-  const canEstimate = mode === 'manual' && (hasInput || initialMeal.source !== 'manual');
+  const canEstimate =
+    mode === 'manual' && (hasMealInput(initialMeal) || initialMeal.source !== 'manual');
 
   return (
     <EditorContext value={store}>

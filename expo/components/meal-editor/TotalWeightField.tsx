@@ -24,6 +24,13 @@ export function TotalWeightField(): ReactNode {
   if (value === null) {
     return null;
   }
+
+  function restoreClearedValue(): void {
+    if (value === '') {
+      updateForm(() => ({ totalGramsText: null }));
+    }
+  }
+
   return (
     <Row gap="md">
       {!isCompact && (
@@ -40,6 +47,7 @@ export function TotalWeightField(): ReactNode {
           value={value}
           errorText={errorCode && getNumberErrorText(t, errorCode, TOTAL_GRAMS_RANGE)}
           onChangeText={(text) => updateForm((form) => setTotalGrams(form, text))}
+          onBlur={restoreClearedValue}
         />
       </Column>
     </Row>
