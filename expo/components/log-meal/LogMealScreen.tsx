@@ -36,7 +36,7 @@ export function LogMealScreen(): ReactNode {
   const input = useMealInput(tab);
   const capture = useVoiceCapture(input);
   const { storeDraft, discardStoredDraft, hasUnstoredInput } = useInputDraft(input);
-  const submission = useMealSubmission(storeDraft);
+  const submission = useMealSubmission(input, storeDraft);
   const [isSuggestionLogged, setIsSuggestionLogged] = useState(false);
 
   function selectTab(lastLogMealTab: LogMealTab): void {

@@ -1,9 +1,8 @@
 import type { Meal } from '@miska/core/meals/meal';
 import { useState } from 'react';
 
-import { discardDraft } from '@/db/meals';
 import { useCalendar } from '@/hooks/calendar';
-import { useDatabaseMutation } from '@/hooks/database';
+import { useDiscardDraft } from '@/hooks/meals';
 import { useActiveProfile, useSession } from '@/providers/contexts';
 import { createDraft, type DraftContent, updateDraft } from '@/use-cases/create-draft';
 
@@ -27,7 +26,7 @@ export function useInputDraft(input: MealInput): InputDraft {
   const { database } = useSession();
   const profile = useActiveProfile();
   const { selectedDate } = useCalendar();
-  const { mutate: discardDraftById } = useDatabaseMutation(discardDraft);
+  const { mutate: discardDraft } = useDiscardDraft();
   const [draft, setDraft] = useState<Meal | null>(null);
 
   async function storeDraft(): Promise<Meal> {
@@ -47,7 +46,7 @@ export function useInputDraft(input: MealInput): InputDraft {
 
   function discardStoredDraft(): void {
     if (draft) {
-      discardDraftById(draft.id);
+      discardDraft(draft.id);
     }
   }
 

@@ -25,19 +25,34 @@ export interface MealInput {
   inputText: string | null;
   source: Meal['source'];
   isEmpty: boolean;
+  /** What the recording says is not in the text yet. */
+  hasUntranscribedRecording: boolean;
+  /** Changes with the text, the photo or the recording, but not when a file is imported. */
+  contentKey: string;
+}
+
+interface CapturedAudio {
+  uri: string;
+  inputTextAtCapture: string | null;
 }
 
 export function useMealInput(tab: LogMealTab): MealInput {
   const [text, setText] = useState('');
   const [type, setType] = useState(useCurrentMealType());
   const [pickedPhoto, setPhoto] = useState<Photo | null>(null);
-  const [recordingUri, setRecordingUri] = useState<string | null>(null);
+  const [audio, setAudio] = useState<CapturedAudio | null>(null);
   const photoFile = useInputFile(pickedPhoto?.uri ?? null);
-  const recording = useInputFile(recordingUri);
+  const recording = useInputFile(audio?.uri ?? null);
 
   const photo = pickedPhoto && photoFile && { ...pickedPhoto, ...photoFile };
   const inputText = cleanText(text) || null;
   const isEmpty = !inputText && !photo && !recording;
+  const hasUntranscribedRecording =
+    audio !== null && (inputText === null || inputText === audio.inputTextAtCapture);
+
+  function setRecordingUri(uri: string | null): void {
+    setAudio(uri === null ? null : { uri, inputTextAtCapture: inputText });
+  }
 
   function getSource(): Meal['source'] {
     if (isEmpty) {
@@ -61,5 +76,7 @@ export function useMealInput(tab: LogMealTab): MealInput {
     inputText,
     source: getSource(),
     isEmpty,
+    hasUntranscribedRecording,
+    contentKey: JSON.stringify([inputText, pickedPhoto?.uri, audio?.uri]),
   };
 }

@@ -16,6 +16,8 @@ import { useSession } from '@/providers/contexts';
 import { getErrorText } from '@/providers/error-text';
 import { estimateDraft } from '@/use-cases/estimate-draft';
 
+import type { MealInput } from './use-meal-input';
+
 export interface MealSubmission {
   estimateMeal: () => void;
   enterManually: () => void;
@@ -25,16 +27,24 @@ export interface MealSubmission {
   consentSheetProps: ConsentSheetProps;
 }
 
+/** Shown until the user changes the input that it concerns. */
+interface SubmissionError extends Pick<MealInput, 'contentKey'> {
+  text: string;
+}
+
 function openEditor(draft: Meal): void {
   router.replace(`/meals/${draft.id}/edit`);
 }
 
-/** The two ways on from Log Meal. Both store the draft first. */
-export function useMealSubmission(storeDraft: () => Promise<Meal>): MealSubmission {
+/** Estimate and manual entry. Both store the draft first. */
+export function useMealSubmission(
+  input: MealInput,
+  storeDraft: () => Promise<Meal>,
+): MealSubmission {
   const { t } = useTranslation();
   const session = useSession();
   const isConnected = useIsConnected();
-  const [errorText, setErrorText] = useState<string | null>(null);
+  const [lastError, setLastError] = useState<SubmissionError | null>(null);
   const storage = useMutation({ mutationFn: storeDraft, meta: { hasOwnErrorHandling: true } });
   const estimate = useAiAction({
     perform: (draft: Meal) => estimateDraft(session, draft),
@@ -44,7 +54,7 @@ export function useMealSubmission(storeDraft: () => Promise<Meal>): MealSubmissi
   });
 
   function showError(text: string): void {
-    setErrorText(text);
+    setLastError({ text, contentKey: input.contentKey });
     AccessibilityInfo.announceForAccessibility(text);
   }
 
@@ -62,9 +72,8 @@ export function useMealSubmission(storeDraft: () => Promise<Meal>): MealSubmissi
   }
 
   function requestEstimate(draft: Meal): void {
-    // The AI takes no audio.
-    const hasOnlyRecording = draft.inputText === null && draft.photoUri === null;
-    if (!hasOnlyRecording) {
+    // The AI takes no audio, so its estimate would omit the foods in the recording.
+    if (!input.hasUntranscribedRecording) {
       Keyboard.dismiss();
       estimate.runAction(draft);
     } else if (isConnected) {
@@ -75,7 +84,7 @@ export function useMealSubmission(storeDraft: () => Promise<Meal>): MealSubmissi
   }
 
   const submitDraft = useDoubleTapGuard((onStored: (draft: Meal) => void) => {
-    setErrorText(null);
+    setLastError(null);
     storage.mutate(undefined, { onSuccess: onStored, onError: handleError });
   });
 
@@ -84,7 +93,7 @@ export function useMealSubmission(storeDraft: () => Promise<Meal>): MealSubmissi
     enterManually: () => submitDraft(openEditor),
     isBusy: storage.isPending || estimate.isPending,
     isEstimating: estimate.isPending,
-    errorText,
+    errorText: lastError?.contentKey === input.contentKey ? lastError.text : null,
     consentSheetProps: estimate.consentSheetProps,
   };
 }

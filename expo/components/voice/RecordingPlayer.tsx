@@ -67,13 +67,13 @@ export function RecordingPlayer({ uri, onTranscript, trailing }: RecordingPlayer
           onPress={playback.isRunning ? playback.stopTask : playRecording}
         />
         <Column flex={1}>
-          <Text variant="label">{t('logMeal.recording.title')}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`logMeal.recording.${canTranscribeRecordings ? 'transcribeHint' : 'typeHint'}`)}
-          </Text>
+          <Text variant="subheading">{t('logMeal.recording.title')}</Text>
         </Column>
         {trailing}
       </Row>
+      <Text variant="caption" color="textSecondary">
+        {t(`logMeal.recording.${canTranscribeRecordings ? 'transcribeHint' : 'typeHint'}`)}
+      </Text>
       {failureReason && <VoiceFailureCallout reason={failureReason} />}
       {canTranscribeRecordings && (
         <Button
