@@ -1,5 +1,5 @@
 import { getDayRange } from '@miska/core/calendar/local-date';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { delayEstimates, openLogMeal, photographMeal, typeMeal } from '@test/app/log-meal';
 import { backend } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
@@ -11,10 +11,10 @@ import {
   restartApp,
 } from '@test/app/render-app';
 import { buildProfile, TODAY, YESTERDAY } from '@test/fixtures/builders';
-import { router } from 'expo-router';
 
 import { listDrafts, listSavedMeals } from '@/db/meals';
 import { createProfile } from '@/db/profiles';
+import { drafts } from '@/db/schema';
 
 it('logs a typed meal to Today', async () => {
   await openLogMeal();
@@ -174,7 +174,9 @@ describe('manual entry', () => {
     await pressControl('Enter manually');
 
     expect(screen.getByRole('heading', { name: 'Manual entry' })).toBeOnTheScreen();
-    expect(listDrafts(database)).toMatchObject([{ source: 'manual', inputText: null }]);
+    expect(database.orm.select().from(drafts).all()).toMatchObject([
+      { data: { source: 'manual' } },
+    ]);
   });
 
   it('carries the input', async () => {
@@ -204,8 +206,7 @@ describe('manual entry', () => {
     await typeMeal('borscht');
     await pressControl('Estimate');
 
-    act(() => router.back());
-    await flushPendingWork();
+    await pressControl('Close');
 
     expect(screen.getByRole('heading', { name: 'Manual entry' })).toBeOnTheScreen();
     expect(listDrafts(database)).toMatchObject([{ inputText: 'borscht' }]);

@@ -41,6 +41,18 @@ it('a frequent meal takes 1 tap and no AI action', async () => {
   expect(backend.account.aiUsage.used).toBe(0);
 });
 
+it('calories only take 3 taps and no AI action', async () => {
+  await renderToday();
+
+  await pressControl('Log meal');
+  await pressControl('Enter manually');
+  await fillFocusedField('Calories', '600');
+  await pressControl('Save');
+
+  expect(screen.getByLabelText(/^Eaten 600 kcal/)).toBeOnTheScreen();
+  expect(backend.account.aiUsage.used).toBe(0);
+});
+
 it('a typed meal takes 3 taps and 1 AI action', async () => {
   await renderToday('text');
 
