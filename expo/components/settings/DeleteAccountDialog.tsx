@@ -9,6 +9,7 @@ import { z } from 'zod';
 
 import { hasErrorCode } from '@/api/api-error';
 import { FormField } from '@/components/form/FormField';
+import { useMutateOnce } from '@/components/form/use-mutate-once';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { Callout } from '@/design-system/Callout';
 import { useSession } from '@/providers/contexts';
@@ -24,10 +25,12 @@ function getDeletionErrorText(t: TFunction, error: Error): string {
 export function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const { mutate, isPending, error } = useMutation({
+  const mutation = useMutation({
     mutationFn: deleteAccount,
     meta: { hasOwnErrorHandling: true },
   });
+  const { isPending, error } = mutation;
+  const requestDeletion = useMutateOnce(mutation);
 
   const word = t('settings.deleteAccount.word');
   const confirmationSchema = z
@@ -39,7 +42,7 @@ export function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): Rea
     resolver: zodResolver(z.object({ confirmation: confirmationSchema })),
     defaultValues: { confirmation: '' },
   });
-  const submitForm = handleSubmit(() => mutate(session));
+  const submitForm = handleSubmit(() => requestDeletion(session));
 
   function handleCancel(): void {
     // A sent request cannot be recalled, so Android's back button must not appear to cancel it.

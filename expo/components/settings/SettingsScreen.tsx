@@ -14,6 +14,7 @@ import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { Button } from '@/design-system/Button';
 import { Column } from '@/design-system/Layout';
 import { ListSection } from '@/design-system/ListSection';
+import { useAccount } from '@/hooks/account';
 import { useSetPreferences } from '@/hooks/preferences';
 
 import { AboutSection } from './AboutSection';
@@ -25,10 +26,13 @@ import { SignOutButton } from './SignOutButton';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const setPreferences = useSetPreferences();
+  const { authUserId } = useAccount();
+  // An Apple account with no email address has an opaque id here.
+  const email = authUserId.includes('@') ? authUserId : undefined;
   const hasWidgets = Platform.OS !== 'android';
 
   return (
-    <Screen header={<TabHeader title={t('settings.title')} />}>
+    <Screen header={<TabHeader title={t('settings.title')} subtitle={email} />}>
       <Column gap="xl">
         <FamilySection />
         <LocaleControls onChange={setPreferences} />
@@ -46,7 +50,7 @@ export function SettingsScreen(): ReactNode {
         <Column gap="sm">
           <SignOutButton variant="secondary" />
           <Button
-            label={t('settings.deleteAccount.title')}
+            label={t('settings.deleteAccount.action')}
             variant="plainDanger"
             onPress={() => router.navigate('/delete-account')}
           />

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDoubleTapGuard } from '@/components/form/use-double-tap-guard';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { useSession } from '@/providers/contexts';
 import { signOut, syncBeforeSignOut } from '@/use-cases/sign-out';
@@ -25,6 +26,15 @@ export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode
     });
   }
 
+  // Offline, the warning appears at once, with its button under the second tap of a double tap.
+  const handleConfirm = useDoubleTapGuard<void>(() => {
+    if (unsyncedCount > 0) {
+      signOutMutation.mutate(session);
+    } else {
+      syncAndSignOut();
+    }
+  });
+
   if (unsyncedCount > 0) {
     return (
       <ConfirmDialog
@@ -33,7 +43,7 @@ export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode
         confirmLabel={t('settings.signOut.confirmUnsynced')}
         isDestructive
         isLoading={signOutMutation.isPending}
-        onConfirm={() => signOutMutation.mutate(session)}
+        onConfirm={handleConfirm}
         onCancel={onCancel}
       />
     );
@@ -44,7 +54,7 @@ export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode
       text={t('settings.signOut.text')}
       confirmLabel={t('settings.signOut.confirm')}
       isLoading={syncMutation.isPending || signOutMutation.isPending}
-      onConfirm={syncAndSignOut}
+      onConfirm={handleConfirm}
       onCancel={onCancel}
     />
   );
