@@ -46,7 +46,7 @@ export function CardList<Item extends { id: string }>({
             index === items.length - 1 && styles.lastRow,
           ]}
         >
-          {index > 0 && <View style={[styles.divider, { backgroundColor: colors.track }]} />}
+          <View style={[styles.divider, index > 0 && { backgroundColor: colors.track }]} />
           {renderRow(item)}
         </View>
       )}

@@ -19,7 +19,7 @@ function MealEntryRow({ meal }: { meal: Meal }): ReactNode {
   const { mutate: deleteMeal } = useDeleteMeal();
   return (
     <SwipeToDelete onDelete={() => deleteMeal(meal)}>
-      {(accessibilityProps) => <MealRow {...accessibilityProps} meal={meal} />}
+      {(rowProps) => <MealRow {...rowProps} meal={meal} />}
     </SwipeToDelete>
   );
 }
@@ -35,9 +35,9 @@ function WaterEntryRow({ entry }: { entry: WaterEntry }): ReactNode {
   return (
     <>
       <SwipeToDelete onDelete={() => deleteEntry(entry)}>
-        {(accessibilityProps) => (
+        {(rowProps) => (
           <ListRow
-            {...accessibilityProps}
+            {...rowProps}
             leading={<IconTile icon={Droplet} color="water" />}
             title={t('water.title')}
             subtitle={formatTime(entry)}

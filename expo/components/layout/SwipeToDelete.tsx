@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityProps, StyleSheet } from 'react-native';
+import { type PressableProps, StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '@/design-system/Icon';
@@ -10,16 +10,30 @@ import { spacing } from '@/design-system/tokens';
 import { Touchable } from '@/design-system/Touchable';
 import { useColors } from '@/design-system/use-colors';
 
+type RowProps = Pick<PressableProps, 'disabled' | 'accessibilityActions' | 'onAccessibilityAction'>;
+
 interface SwipeToDeleteProps {
   onDelete: () => void;
-  /** Spread `accessibilityProps` on the row: they offer Delete to a screen reader. */
-  children: (accessibilityProps: AccessibilityProps) => ReactNode;
+  /** Spread `rowProps` on the row: they offer Delete to a screen reader. */
+  children: (rowProps: RowProps) => ReactNode;
 }
 
 /** A swipe to the left reveals a Delete button behind the row. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  // Keeps a drag from ending as a tap on the row.
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  const rowProps: RowProps = {
+    disabled: isSwiped,
+    accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+    onAccessibilityAction: ({ nativeEvent }) => {
+      if (nativeEvent.actionName === 'delete') {
+        onDelete();
+      }
+    },
+  };
 
   function renderDeleteButton(): ReactNode {
     return (
@@ -40,16 +54,11 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
     <ReanimatedSwipeable
       overshootRight={false}
       renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       childrenContainerStyle={{ backgroundColor: colors.card }}
     >
-      {children({
-        accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
-        onAccessibilityAction: ({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'delete') {
-            onDelete();
-          }
-        },
-      })}
+      {children(rowProps)}
     </ReanimatedSwipeable>
   );
 }

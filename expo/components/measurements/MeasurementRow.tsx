@@ -38,9 +38,9 @@ export function MeasurementRow({ measurement }: { measurement: Measurement }): R
 
   return (
     <SwipeToDelete onDelete={() => deleteMeasurement(measurement)}>
-      {(accessibilityProps) => (
+      {(rowProps) => (
         <ListRow
-          {...accessibilityProps}
+          {...rowProps}
           title={formatter.formatDay(measurement.date, today)}
           subtitle={subtitle || undefined}
           value={measurement.weightKg === null ? undefined : formatWithUnit('weightKg')}
