@@ -12,6 +12,7 @@ import { IconButton } from '@/design-system/IconButton';
 import { Column, Row } from '@/design-system/Layout';
 import { ListRow } from '@/design-system/ListRow';
 import { spacing } from '@/design-system/tokens';
+import { useIsCompact } from '@/design-system/use-is-compact';
 import { useCurrentTargets } from '@/hooks/goals';
 import { useSetPreferences } from '@/hooks/preferences';
 import { useActiveProfile, useFormatter } from '@/providers/contexts';
@@ -19,6 +20,7 @@ import { useActiveProfile, useFormatter } from '@/providers/contexts';
 export function ProfileRow({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
+  const isCompact = useIsCompact();
   const setPreferences = useSetPreferences();
   const isActive = useActiveProfile().id === profile.id;
   const { kcal } = useCurrentTargets(profile.id);
@@ -33,7 +35,7 @@ export function ProfileRow({ profile }: { profile: Profile }): ReactNode {
           leading={<Avatar name={profile.name} color={profile.color} isSelected={isActive} />}
           title={profile.name}
           subtitle={kcal > 0 ? goalText : t('profiles.goals.noKcal')}
-          trailing={isActive ? <Icon icon={Check} color="action" /> : null}
+          trailing={isActive && !isCompact ? <Icon icon={Check} color="action" /> : null}
           onPress={() => setPreferences({ activeProfileId: profile.id })}
         />
       </Column>
