@@ -55,6 +55,7 @@ export interface AdultDetails {
   activityLevel: ActivityLevel;
 }
 
+/** Adequate intake from drinks: the Institute of Medicine up to age 13, and EFSA from 14. */
 function suggestWaterMl(age: number, sex: Sex): number {
   if (age <= 3) {
     return 900;
