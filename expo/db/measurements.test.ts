@@ -1,0 +1,39 @@
+import { createEmptyMeasurement } from '@miska/core/measurements/measurement';
+import { buildProfile } from '@test/fixtures/builders';
+import { createPhoneDatabase } from '@test/fixtures/phone-database';
+
+import { createMeasurement, listRecentMeasurements } from './measurements';
+import { createProfile } from './profiles';
+
+let database;
+let profileId;
+
+beforeEach(async () => {
+  database = await createPhoneDatabase();
+  profileId = createProfile(database, buildProfile()).id;
+});
+
+function seedWeight(date, weightKg) {
+  createMeasurement(database, { ...createEmptyMeasurement(date), profileId, weightKg });
+}
+
+describe('listRecentMeasurements', () => {
+  it('returns only the newest `limit` measurements', () => {
+    seedWeight('2027-01-03', 73);
+    seedWeight('2027-01-01', 71);
+    seedWeight('2027-01-02', 72);
+
+    const measurements = listRecentMeasurements(database, profileId, 2);
+
+    expect(measurements).toMatchObject([{ weightKg: 73 }, { weightKg: 72 }]);
+  });
+
+  it('puts the later of two measurements of one date first', () => {
+    seedWeight('2027-01-01', 71);
+    seedWeight('2027-01-01', 72);
+
+    const measurements = listRecentMeasurements(database, profileId, 2);
+
+    expect(measurements).toMatchObject([{ weightKg: 72 }, { weightKg: 71 }]);
+  });
+});

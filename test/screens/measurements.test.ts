@@ -1,0 +1,154 @@
+import { createEmptyMeasurement } from '@miska/core/measurements/measurement';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { deleteRow } from '@test/app/delete-row';
+import { createOfflinePhone } from '@test/app/offline-phone';
+import { fillField, flushPendingWork, pressControl, renderApp } from '@test/app/render-app';
+import { buildProfile, TODAY, YESTERDAY } from '@test/fixtures/builders';
+
+import { createMeasurement, listMeasurements } from '@/db/measurements';
+import { createProfile } from '@/db/profiles';
+
+let phone;
+
+function seedMeasurement(overrides) {
+  const measurement = { ...createEmptyMeasurement(TODAY), profileId: phone.profile.id };
+  createMeasurement(phone.database, { ...measurement, ...overrides });
+}
+
+async function renderMeasurements({ units = 'metric', measurements = [] } = {}) {
+  phone = await createOfflinePhone({ preferences: { units } });
+  measurements.forEach(seedMeasurement);
+  await renderApp(phone.services, '/measurements');
+}
+
+async function addWeight(text) {
+  await pressControl('Add measurement');
+  await fillField('Weight', text);
+  await pressControl('Save');
+}
+
+function listStoredMeasurements() {
+  return listMeasurements(phone.database, phone.profile.id);
+}
+
+describe('adding', () => {
+  it.each(['72.5', ' 72,5 '])('reads "%s" as 72.5 kg', async (text) => {
+    await renderMeasurements();
+
+    await addWeight(text);
+
+    expect(screen.getByRole('button', { name: 'Today, 72.5 kg' })).toBeOnTheScreen();
+  });
+
+  it('stores pounds as kilograms and shows the same pounds again', async () => {
+    await renderMeasurements({ units: 'us' });
+
+    await addWeight('233');
+    await pressControl(/^Today/);
+
+    expect(listStoredMeasurements()).toMatchObject([{ weightKg: 105.6888 }]);
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('233');
+  });
+
+  it('names the range for an implausible value', async () => {
+    await renderMeasurements();
+
+    await addWeight('725');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter 2 to 400');
+  });
+
+  it('asks for a value until any field has one', async () => {
+    await renderMeasurements();
+    await addWeight('');
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter at least one value');
+
+    await fillField('Waist', '80');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('saves once on a double tap', async () => {
+    await renderMeasurements();
+    await pressControl('Add measurement');
+    await fillField('Weight', '70');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await flushPendingWork();
+
+    expect(listStoredMeasurements()).toHaveLength(1);
+  });
+
+  it('keeps the input for a retry after a failed save', async () => {
+    await renderMeasurements();
+    phone.services.databaseStorage.setWritesFailing(true);
+    await addWeight('70');
+    phone.services.databaseStorage.setWritesFailing(false);
+
+    await pressControl('Save');
+
+    expect(listStoredMeasurements()).toMatchObject([{ weightKg: 70 }]);
+  });
+});
+
+describe('editing', () => {
+  it('leaves untouched values exact in US units', async () => {
+    await renderMeasurements({ units: 'us', measurements: [{ weightKg: 72.5, waistCm: 80 }] });
+    await pressControl(/^Today/);
+
+    await fillField('Hips', '40');
+    await pressControl('Save');
+
+    expect(listStoredMeasurements()).toMatchObject([
+      { weightKg: 72.5, waistCm: 80, hipsCm: 101.6 },
+    ]);
+  });
+
+  it('returns to the list after a deletion, even with unsaved changes', async () => {
+    await renderMeasurements({ measurements: [{ weightKg: 70 }] });
+    await pressControl(/^Today/);
+    await fillField('Weight', '71');
+
+    await pressControl('Delete measurement');
+
+    expect(screen.getByText('No measurements yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the list', () => {
+  it('restores a deleted measurement on Undo', async () => {
+    await renderMeasurements({ measurements: [{ weightKg: 70 }] });
+    await deleteRow(/^Today/);
+
+    await pressControl('Undo');
+
+    expect(screen.getByRole('button', { name: 'Today, 70 kg' })).toBeOnTheScreen();
+  });
+
+  it('compares the last two measurements that have a weight', async () => {
+    const measurements = [
+      { date: '2027-01-01', weightKg: 71 },
+      { date: YESTERDAY, weightKg: 70.4 },
+      { date: TODAY, waistCm: 80 },
+    ];
+
+    await renderMeasurements({ measurements });
+
+    expect(screen.getByText('−0.6 kg since 1 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('shows no measurement of another profile', async () => {
+    phone = await createOfflinePhone();
+    // The profile that was created first is the active one.
+    jest.advanceTimersByTime(1);
+    const otherProfile = createProfile(phone.database, buildProfile({ name: 'Dad' }));
+    seedMeasurement({ profileId: otherProfile.id, weightKg: 90 });
+
+    await renderApp(phone.services, '/measurements');
+
+    expect(screen.getByText('No measurements yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Latest weight')).toBeNull();
+  });
+});
