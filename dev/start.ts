@@ -37,7 +37,6 @@ async function runDevEnvironment(): Promise<void> {
       port: metroPort,
       apiPort,
       isExposedToLan: host !== LOOPBACK_HOST,
-      stdio: 'inherit',
     });
     process.on('SIGINT', () => metro.kill());
     process.on('SIGTERM', () => metro.kill());

@@ -1,6 +1,8 @@
 import { createSqlJsClient } from '@test/fakes/sql-js-client';
 import { Asset } from 'expo-asset';
-import initSqlJs, { type Database } from 'sql.js';
+import type { Database } from 'sql.js';
+// The package's default entry imports node:fs, which fails the dev entry's phone bundles.
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type {

@@ -3,3 +3,7 @@ declare module '*.wasm' {
   const asset: number | string;
   export default asset;
 }
+
+declare module 'sql.js/dist/sql-wasm-browser.js' {
+  export { default } from 'sql.js';
+}
