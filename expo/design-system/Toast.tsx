@@ -25,11 +25,15 @@ export function showToast(props: ToastProps): void {
   AccessibilityInfo.announceForAccessibility(props.text);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastView({ text, action }: ToastProps): ReactNode {
   const colors = useColors();
 
   function handleAction(): void {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 

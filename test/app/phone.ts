@@ -44,5 +44,7 @@ export async function createSignedInPhone(options: PhoneOptions = {}): Promise<P
   updateSyncState(database, { lastSyncedAt: NOW.toISOString() });
   const profile = createProfile(database, buildProfile());
   saveGoal(database, profile.id, buildGoal(options.goal));
+  // Profiles are ordered by createdAt, so one that a test adds has to be later.
+  jest.advanceTimersByTime(1);
   return { services, database, profile };
 }

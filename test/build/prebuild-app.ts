@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
+import { OFFLINE_EXPO_ENV } from '@dev/expo-cli';
+
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'expo');
 const GENERATED_DIRECTORIES = ['.expo', 'android', 'ios'];
@@ -9,7 +11,7 @@ const GENERATED_DIRECTORIES = ['.expo', 'android', 'ios'];
 export function runExpoTool(projectDirectory: string, tool: string, args: string[]): string {
   return execFileSync(path.join(ROOT_DIRECTORY, 'node_modules/.bin', tool), args, {
     cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...OFFLINE_EXPO_ENV, CI: '1' },
     encoding: 'utf8',
     stdio: 'pipe',
   });

@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import Toast from 'react-native-toast-message';
 
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
+import { hideToast } from '@/design-system/Toast';
 
 import { useEditor, useEditorStore } from './editor-context';
 
@@ -15,7 +15,7 @@ export function EditorGuard(): ReactNode {
 
   // The Undo of a deleted item works only while the editor is open. The toast of Save stays.
   useEffect(() => {
-    return isFinished ? undefined : navigation.addListener('beforeRemove', () => Toast.hide());
+    return isFinished ? undefined : navigation.addListener('beforeRemove', hideToast);
   }, [navigation, isFinished]);
 
   return <UnsavedChangesGuard hasChanges={hasChanges} isFinished={isFinished} />;
