@@ -1,6 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/design-system/Layout';
@@ -27,10 +31,11 @@ export function ScreenFrame({ header, children }: ScreenFrameProps): ReactNode {
 interface ScreenProps extends ScreenFrameProps {
   /** Pinned to the bottom edge, and above the keyboard while that is open. */
   footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A scrolling page that keeps the focused field clear of the keyboard and the footer. */
-export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+export function Screen({ header, footer, scrollRef, children }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -38,6 +43,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   return (
     <ScreenFrame header={header}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
