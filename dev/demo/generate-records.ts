@@ -2,21 +2,18 @@ import {
   getTrailingRange,
   listDates,
   type LocalDate,
-  parseLocalDate,
   toLocalDate,
 } from '@miska/core/calendar/local-date';
-import { createLocalTimestamp, type LocalTimestamp } from '@miska/core/calendar/local-timestamp';
 import type { SyncRecord } from '@miska/core/contract/sync';
 import { toMealTime } from '@miska/core/meals/meal';
-import { deriveGoalId } from '@miska/core/profiles/goal';
 import { PROFILE_COLORS } from '@miska/core/profiles/profile';
-import { set } from 'date-fns/set';
 
-import { FAMILY_MEMBERS, type FamilyMember } from './family-members';
+import { FAMILY_MEMBERS } from './family-members';
+import { generateGoals } from './generate-goals';
+import { generateMeasurements } from './generate-measurements';
 import { buildDishItems, MEAL_PLANS } from './menu';
-import { createSeededRandom, type SeededRandom } from './seeded-random';
-
-const MEASUREMENT_INTERVAL_DAYS = 3;
+import { createTimestamp, type ProfileContext } from './profile-context';
+import { createSeededRandom } from './seeded-random';
 
 interface GenerationOptions {
   seed: number;
@@ -27,47 +24,18 @@ interface GenerationOptions {
   now: Date;
 }
 
-interface ProfileContext {
-  profileId: string;
-  member: FamilyMember;
-  random: SeededRandom;
-}
-
-function createTimestamp(date: LocalDate, hours: number, minutes: number): LocalTimestamp {
-  return createLocalTimestamp(set(parseLocalDate(date), { hours, minutes }));
-}
-
-function generateProfileWithGoal(
+function generateProfile(
   { profileId, member }: ProfileContext,
   memberIndex: number,
   startDate: LocalDate,
   now: Date,
-): SyncRecord[] {
-  const { name, sex, heightCm, kcal, waterMl } = member;
+): SyncRecord {
+  const { name, sex, heightCm } = member;
   const { at } = createTimestamp(startDate, 0, memberIndex);
   const birthYear = now.getFullYear() - member.ageYears;
   const color = PROFILE_COLORS[memberIndex] ?? PROFILE_COLORS[0];
-  const macroTargets = {
-    proteinG: Math.round((kcal * 0.2) / 4),
-    carbsG: Math.round((kcal * 0.5) / 4),
-    fatG: Math.round((kcal * 0.3) / 9),
-  };
-  return [
-    {
-      type: 'profile',
-      id: profileId,
-      profileId,
-      updatedAt: at,
-      data: { name, birthYear, sex, heightCm, color, createdAt: at },
-    },
-    {
-      type: 'goal',
-      id: deriveGoalId(profileId, startDate),
-      profileId,
-      updatedAt: at,
-      data: { effectiveDate: startDate, kcal, ...macroTargets, waterMl, steps: 8000 },
-    },
-  ];
+  const data = { name, birthYear, sex, heightCm, color, createdAt: at };
+  return { type: 'profile', id: profileId, profileId, updatedAt: at, data };
 }
 
 function generateMeals(
@@ -109,36 +77,24 @@ function generateWaterEntries(
   });
 }
 
-function generateMeasurement(
-  { profileId, member, random }: ProfileContext,
-  date: LocalDate,
-): SyncRecord {
-  const weightKg = Math.round(member.weightKg * random.getNumber(0.99, 1.01) * 10) / 10;
-  return {
-    type: 'measurement',
-    id: random.createId(),
-    profileId,
-    updatedAt: createTimestamp(date, 7, 0).at,
-    data: { date, weightKg, waistCm: null, hipsCm: null, chestCm: null, bodyFatPct: null },
-  };
-}
-
-/** Generates a family's history. Each profile precedes its records. */
+/** Generates a family's history in chronological order, so each profile precedes its records. */
 export function generateRecords(options: GenerationOptions): SyncRecord[] {
   const { seed, profileCount, dayCount, waterEntriesPerDay, now } = options;
   const random = createSeededRandom(seed);
   const range = getTrailingRange(toLocalDate(now), dayCount);
   const dates = listDates(range);
-  const measurementDates = dates.filter((_date, index) => index % MEASUREMENT_INTERVAL_DAYS === 0);
 
   const records = FAMILY_MEMBERS.slice(0, profileCount).flatMap((member, memberIndex) => {
     const context = { profileId: random.createId(), member, random };
     return [
-      ...generateProfileWithGoal(context, memberIndex, range.startDate, now),
+      generateProfile(context, memberIndex, range.startDate, now),
+      ...generateGoals(context, dates),
       ...dates.flatMap((date) => generateMeals(context, date)),
       ...dates.flatMap((date) => generateWaterEntries(context, date, waterEntriesPerDay)),
-      ...measurementDates.map((date) => generateMeasurement(context, date)),
+      ...generateMeasurements(context, dates),
     ];
   });
-  return records.filter((record) => new Date(record.updatedAt) <= now);
+  return records
+    .filter((record) => new Date(record.updatedAt) <= now)
+    .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt));
 }

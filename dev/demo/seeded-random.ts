@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { v4 as createUuid } from 'uuid';
 
@@ -14,7 +14,7 @@ export function createSeededRandom(seed: number): SeededRandom {
 
   function getBytes(): Buffer {
     counter += 1;
-    return createHash('sha256').update(`${seed}:${counter}`).digest();
+    return hash('sha256', `${seed}:${counter}`, 'buffer');
   }
 
   function getNumber(min: number, max: number): number {
