@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -14,16 +14,20 @@ interface ProductionBundle {
   sourcePaths: string[];
 }
 
-async function readBundle(outputDirectory: string, platform: Platform): Promise<ProductionBundle> {
-  const metadata = JSON.parse(await readFile(path.join(outputDirectory, 'metadata.json'), 'utf8'));
-  const bundlePath = path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
-  const sourceMap = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
-  return { bytecode: await readFile(bundlePath), sourcePaths: sourceMap.sources };
+interface ExportOptions<Result> {
+  flags?: string[];
+  signal?: AbortSignal;
+  /** Runs before the export's directory is deleted. */
+  readResult: (bundlePath: string) => Promise<Result>;
 }
 
-export async function exportProductionBundles(): Promise<Record<Platform, ProductionBundle>> {
+async function runExpoExport<Result>({
+  flags = [],
+  signal,
+  readResult,
+}: ExportOptions<Result>): Promise<Record<Platform, Result>> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'miska-export-'));
-  const args = [EXPO_CLI_PATH, 'export', '--source-maps', '--output-dir', outputDirectory];
+  const args = [EXPO_CLI_PATH, 'export', ...flags, '--output-dir', outputDirectory];
   try {
     await promisify(execFile)(process.execPath, args, {
       cwd: path.join(__dirname, '../../expo'),
@@ -33,12 +37,29 @@ export async function exportProductionBundles(): Promise<Record<Platform, Produc
         NODE_ENV: 'production',
         EXPO_PUBLIC_API_URL: 'https://api.miska.test',
       },
+      signal,
     });
+    const metadataJson = await readFile(path.join(outputDirectory, 'metadata.json'), 'utf8');
+    const { ios, android } = JSON.parse(metadataJson).fileMetadata;
     return {
-      ios: await readBundle(outputDirectory, 'ios'),
-      android: await readBundle(outputDirectory, 'android'),
+      ios: await readResult(path.join(outputDirectory, ios.bundle)),
+      android: await readResult(path.join(outputDirectory, android.bundle)),
     };
   } finally {
     await rm(outputDirectory, { recursive: true, force: true });
   }
+}
+
+async function readBundle(bundlePath: string): Promise<ProductionBundle> {
+  const sourceMap = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
+  return { bytecode: await readFile(bundlePath), sourcePaths: sourceMap.sources };
+}
+
+export function exportProductionBundles(): Promise<Record<Platform, ProductionBundle>> {
+  return runExpoExport({ flags: ['--source-maps'], readResult: readBundle });
+}
+
+/** Returns bytes. With no source map, Hermes keeps its debug information in the bytecode. */
+export function measureBytecodeSizes(signal: AbortSignal): Promise<Record<Platform, number>> {
+  return runExpoExport({ signal, readResult: async (bundlePath) => (await stat(bundlePath)).size });
 }
