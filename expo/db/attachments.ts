@@ -16,6 +16,12 @@ export function listAttachments(database: Database, mealIds: string[]): Attachme
     .all();
 }
 
+/** Also `true` for an expired attachment whose file is not deleted yet. */
+export function isPathAttached(database: Database, path: string): boolean {
+  const row = database.orm.select().from(attachments).where(eq(attachments.path, path)).get();
+  return row !== undefined;
+}
+
 /** Detaches the meals' files and allows their deletion after at most `retentionMs`. */
 export function expireAttachments(
   database: Database,

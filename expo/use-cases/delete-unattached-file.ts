@@ -1,4 +1,4 @@
-import { isPathAttached } from '@/db/attachment-paths';
+import { isPathAttached } from '@/db/attachments';
 
 import type { Session } from './open-session';
 
