@@ -28,9 +28,11 @@ describe('listRecentMeasurements', () => {
     expect(measurements).toMatchObject([{ weightKg: 73 }, { weightKg: 72 }]);
   });
 
-  it('puts the later of two measurements of one date first', () => {
-    seedWeight('2027-01-01', 71);
+  it('orders the measurements of one date by `updatedAt`, whichever was stored first', () => {
+    database.getNow = () => new Date('2027-01-01T18:00:00Z');
     seedWeight('2027-01-01', 72);
+    database.getNow = () => new Date('2027-01-01T06:00:00Z');
+    seedWeight('2027-01-01', 71);
 
     const measurements = listRecentMeasurements(database, profileId, 2);
 

@@ -16,6 +16,7 @@ export function listMeasurements(
   return listRecords(database, 'measurement', profileId, range);
 }
 
+/** A measurement has no time, so `updatedAtMs` orders those of one date alike on every phone. */
 function selectNewest(
   database: Database,
   profileId: string,
@@ -26,7 +27,7 @@ function selectNewest(
     .select({ id: records.id, data: records.data })
     .from(records)
     .where(and(eq(records.type, 'measurement'), eq(records.profileId, profileId), condition))
-    .orderBy(desc(records.localDate), desc(sql`rowid`))
+    .orderBy(desc(records.localDate), desc(records.updatedAtMs), records.id)
     .limit(limit)
     .all()
     .map(({ id, data }) => ({ id, profileId, ...(data as MeasurementData) }));

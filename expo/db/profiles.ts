@@ -6,11 +6,20 @@ import { assertProfileExists, saveRecord } from './record-writes';
 
 export type NewProfile = Omit<Profile, 'id' | 'createdAt'>;
 
+/** `id` breaks a tie, so that every phone has the same order. */
+function compareProfiles(first: Profile, second: Profile): number {
+  const differenceMs = Date.parse(first.createdAt) - Date.parse(second.createdAt);
+  if (differenceMs !== 0) {
+    return differenceMs;
+  }
+  return first.id < second.id ? -1 : 1;
+}
+
 /** Lists profiles in the order of their creation. */
 export function listProfiles(database: Database): Profile[] {
   return selectRecords(database, 'profile')
     .map(({ profileId, ...profile }) => profile)
-    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+    .sort(compareProfiles);
 }
 
 export function createProfile(database: Database, newProfile: NewProfile): Profile {
