@@ -10,11 +10,18 @@ export interface AuthState {
   accountId: string | null;
   /** Shown on Sign-in when the session did not end with an ordinary sign-out. */
   signOutReason: 'sessionExpired' | 'accountDeleted' | null;
-  /** A deleted account whose data is still on this phone. Persisted, so an erasure resumes. */
-  accountIdToErase: string | null;
+  /** Deleted accounts whose data is still on this phone. Persisted, so an erasure resumes. */
+  accountIdsToErase: string[];
+  /** Kept after the erasure, because a watch that was out of range can still deliver a message. */
+  erasedAccountIds: string[];
 }
 
-const INITIAL_STATE: AuthState = { accountId: null, signOutReason: null, accountIdToErase: null };
+const INITIAL_STATE: AuthState = {
+  accountId: null,
+  signOutReason: null,
+  accountIdsToErase: [],
+  erasedAccountIds: [],
+};
 
 export function createAuthStore(storage: StateStorage): StoreApi<AuthState> {
   return createStore(

@@ -43,7 +43,10 @@ export async function eraseAccountStorage(runtime: AppRuntime, accountId: string
   await services.databaseStorage.deleteDatabase(getHealthCacheFile(accountId));
   await services.databaseStorage.deleteDatabase(getDatabaseFile(accountId));
   await services.fileStorage.deleteAccountFiles(accountId);
-  await deleteWatchMessages(services.watchBridge, accountId);
+  await deleteWatchMessages(services.watchBridge, [accountId]);
   await services.tokenStorage.deleteToken(accountId);
-  authStore.setState({ accountIdToErase: null });
+  authStore.setState(({ accountIdsToErase, erasedAccountIds }) => ({
+    accountIdsToErase: accountIdsToErase.filter((id) => id !== accountId),
+    erasedAccountIds: [...new Set([...erasedAccountIds, accountId])],
+  }));
 }

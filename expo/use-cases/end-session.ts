@@ -8,11 +8,13 @@ export function endSession(
   accountId: string,
   signOutReason: AuthState['signOutReason'],
 ): void {
+  const { accountId: signedInAccountId, accountIdsToErase } = authStore.getState();
   // A late response can concern an account that is no longer the signed-in one.
-  const isSignedIn = authStore.getState().accountId === accountId;
+  const isSignedIn = signedInAccountId === accountId;
+  const isDeleted = signOutReason === 'accountDeleted';
   // One write, so that termination cannot end the session without scheduling the erasure.
   authStore.setState({
     ...(isSignedIn && { accountId: null, signOutReason }),
-    ...(signOutReason === 'accountDeleted' && { accountIdToErase: accountId }),
+    ...(isDeleted && { accountIdsToErase: [...accountIdsToErase, accountId] }),
   });
 }

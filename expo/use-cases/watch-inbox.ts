@@ -16,22 +16,27 @@ function parseMessage(json: string): WatchMessage | null {
   }
 }
 
+async function readParsedEntries(watchBridge: WatchBridge): Promise<ParsedInboxEntry[]> {
+  const entries = await watchBridge.readInbox();
+  return entries.map(({ name, json }) => ({ name, message: parseMessage(json) }));
+}
+
 /** Omits the messages of other accounts, which stay in the inbox until those sign in. */
 export async function readWatchInbox(
   watchBridge: WatchBridge,
   accountId: string,
 ): Promise<ParsedInboxEntry[]> {
-  const entries = await watchBridge.readInbox();
-  return entries
-    .map(({ name, json }) => ({ name, message: parseMessage(json) }))
-    .filter(({ message }) => message === null || message.accountId === accountId);
+  const entries = await readParsedEntries(watchBridge);
+  return entries.filter(({ message }) => message === null || message.accountId === accountId);
 }
 
 export async function deleteWatchMessages(
   watchBridge: WatchBridge,
-  accountId: string,
+  accountIds: string[],
 ): Promise<void> {
-  for (const { name } of await readWatchInbox(watchBridge, accountId)) {
-    await watchBridge.deleteInboxEntry(name);
+  for (const { name, message } of await readParsedEntries(watchBridge)) {
+    if (message && accountIds.includes(message.accountId)) {
+      await watchBridge.deleteInboxEntry(name);
+    }
   }
 }

@@ -1,13 +1,25 @@
 import { screen } from '@testing-library/react-native';
+import { signInByEmail } from '@test/app/first-run';
 import { API_URL, backend, createErrorResponse, mockServer } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
-import { fillField, pressControl, renderApp, restartApp, setAppState } from '@test/app/render-app';
+import {
+  fillField,
+  flushPendingWork,
+  pressControl,
+  renderApp,
+  restartApp,
+  setAppState,
+} from '@test/app/render-app';
 import { setAirplaneMode } from '@test/app/settings';
-import { NOW } from '@test/fixtures/builders';
+import { buildAccount } from '@test/fixtures/builders';
+import { buildWaterMessage } from '@test/fixtures/watch-messages';
 import { http } from 'msw';
 
 import { updateSyncState } from '@/db/sync-state';
 import { openAccountDatabase } from '@/use-cases/account-storage';
+
+const OTHER_ACCOUNT_ID = 'a0000000-0000-4000-8000-000000000000';
+const PROFILE_ID = 'b0000000-0000-4000-8000-000000000000';
 
 const INTACT_STORAGE = {
   databaseCount: 2,
@@ -40,15 +52,7 @@ function addWaitingWatchMessage({ services, database, profile }) {
   mockServer.use(
     http.get(`${API_URL}/sync/pull`, () => createErrorResponse(503, 'service_unavailable')),
   );
-  services.watchBridge.deliverMessage({
-    id: database.createId(),
-    accountId: backend.account.id,
-    profileId: profile.id,
-    occurredAtMs: NOW.getTime(),
-    utcOffsetMinutes: 120,
-    kind: 'water',
-    ml: 250,
-  });
+  services.watchBridge.deliverMessage(buildWaterMessage(profile.id));
 }
 
 async function renderPopulatedPhone(initialUrl, phoneOptions) {
@@ -134,6 +138,54 @@ describe('the erasure', () => {
     await restartApp(services);
 
     expect(await summarizeStorage(services)).toEqual(ERASED_STORAGE);
+  });
+
+  it('is retried after a failure, even if a second account is deleted first', async () => {
+    const services = await renderPopulatedPhone('/delete-account');
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    jest.spyOn(services.fileStorage, 'deleteAccountFiles').mockRejectedValueOnce(new Error('EIO'));
+    await confirmDeletion();
+    backend.account = buildAccount({ id: OTHER_ACCOUNT_ID });
+    await signInByEmail();
+    mockServer.use(http.all(`${API_URL}/*`, () => createErrorResponse(401, 'account_deleted')));
+
+    await setAppState('active');
+
+    expect(await summarizeStorage(services)).toEqual(ERASED_STORAGE);
+  });
+});
+
+describe('a watch message that arrives after the erasure', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderPopulatedPhone('/delete-account');
+    await confirmDeletion();
+  });
+
+  it('is deleted at once while the app runs', async () => {
+    services.watchBridge.deliverMessage(buildWaterMessage(PROFILE_ID));
+    await flushPendingWork();
+
+    expect(await services.watchBridge.readInbox()).toEqual([]);
+  });
+
+  it('is deleted at the next start if the app was closed', async () => {
+    screen.unmount();
+    services.watchBridge.deliverMessage(buildWaterMessage(PROFILE_ID));
+
+    await renderApp(services);
+
+    expect(await services.watchBridge.readInbox()).toEqual([]);
+  });
+
+  it('is kept if it belongs to another account', async () => {
+    const message = buildWaterMessage(PROFILE_ID, { accountId: OTHER_ACCOUNT_ID });
+
+    services.watchBridge.deliverMessage(message);
+    await flushPendingWork();
+
+    expect(await services.watchBridge.readInbox()).toHaveLength(1);
   });
 });
 
