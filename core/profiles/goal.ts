@@ -56,7 +56,3 @@ export function getTargetsOnDate(goals: readonly GoalData[], date: LocalDate): G
   const { kcal, proteinG, carbsG, fatG, waterMl, steps } = goal;
   return { kcal, proteinG, carbsG, fatG, waterMl, steps };
 }
-
-export function areTargetsEqual(first: GoalTargets, second: GoalTargets): boolean {
-  return GOAL_METRICS.every((metric) => first[metric] === second[metric]);
-}

@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteProfile, listProfiles } from '@/db/profiles';
 import { showToast } from '@/design-system/Toast';
-import { type ProfileInput, saveEditedProfile, saveNewProfile } from '@/use-cases/save-profile';
+import {
+  type ProfileEdit,
+  type ProfileInput,
+  saveEditedProfile,
+  saveNewProfile,
+} from '@/use-cases/save-profile';
 
 import { usePlan } from './account';
 import { useDatabaseMutation, useDatabaseQuery } from './database';
@@ -27,10 +32,10 @@ export function useCreateProfile(): UseMutationResult<Profile, Error, ProfileInp
   return useDatabaseMutation(saveNewProfile, ({ id }) => setPreferences({ activeProfileId: id }));
 }
 
-export function useUpdateProfile(): UseMutationResult<void, Error, ProfileInput<Profile>> {
+export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileEdit> {
   const { t } = useTranslation();
-  return useDatabaseMutation(saveEditedProfile, (_result, { profile }) =>
-    showToast({ text: t('profiles.saved', { name: profile.name }) }),
+  return useDatabaseMutation(saveEditedProfile, ({ name }) =>
+    showToast({ text: t('profiles.saved', { name }) }),
   );
 }
 

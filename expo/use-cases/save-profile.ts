@@ -1,50 +1,66 @@
 import { toLocalDate } from '@miska/core/calendar/local-date';
 import { createEmptyMeasurement } from '@miska/core/measurements/measurement';
-import type { GoalTargets } from '@miska/core/profiles/goal';
+import { getTargetsOnDate, type GoalTargets } from '@miska/core/profiles/goal';
 import type { Profile } from '@miska/core/profiles/profile';
 
 import { type Database, runTransaction } from '@/db/database';
-import { applyTargets } from '@/db/goals';
+import { applyTargets, listGoals } from '@/db/goals';
 import { createMeasurement } from '@/db/measurements';
 import { createProfile, type NewProfile, updateProfile } from '@/db/profiles';
 
-export interface ProfileInput<Details extends NewProfile = NewProfile> {
-  profile: Details;
-  /** They apply from today. `null` leaves the goals as they are. */
-  targets: GoalTargets | null;
+export interface ProfileInput {
+  details: NewProfile;
+  targets: GoalTargets;
   /** A weight that was entered for a goal suggestion. It becomes a measurement of today. */
   newWeightKg: number | null;
 }
 
-function saveRelatedRecords(
-  database: Database,
-  profileId: string,
-  { targets, newWeightKg }: ProfileInput,
-): void {
+export interface ProfileEdit extends Pick<ProfileInput, 'newWeightKg'> {
+  /** The stored version. */
+  profile: Profile;
+  changedDetails: Partial<NewProfile>;
+  changedTargets: Partial<GoalTargets>;
+}
+
+function saveTargets(database: Database, profileId: string, targets: Partial<GoalTargets>): void {
   const today = toLocalDate(database.getNow());
-  if (targets) {
-    applyTargets(database, profileId, targets, today);
-  }
-  if (newWeightKg !== null) {
-    createMeasurement(database, {
-      ...createEmptyMeasurement(today),
-      profileId,
-      weightKg: newWeightKg,
-    });
+  const currentTargets = getTargetsOnDate(listGoals(database, profileId), today);
+  applyTargets(database, profileId, { ...currentTargets, ...targets }, today);
+}
+
+function saveWeight(database: Database, profileId: string, weightKg: number | null): void {
+  if (weightKg !== null) {
+    const today = toLocalDate(database.getNow());
+    createMeasurement(database, { ...createEmptyMeasurement(today), profileId, weightKg });
   }
 }
 
-export function saveNewProfile(database: Database, input: ProfileInput): Profile {
+export function saveNewProfile(
+  database: Database,
+  { details, targets, newWeightKg }: ProfileInput,
+): Profile {
   return runTransaction(database, () => {
-    const profile = createProfile(database, input.profile);
-    saveRelatedRecords(database, profile.id, input);
+    const profile = createProfile(database, details);
+    saveTargets(database, profile.id, targets);
+    saveWeight(database, profile.id, newWeightKg);
     return profile;
   });
 }
 
-export function saveEditedProfile(database: Database, input: ProfileInput<Profile>): void {
+/** Skips an unchanged record, whose new `updatedAt` would win over another phone's unsynced edit. */
+export function saveEditedProfile(
+  database: Database,
+  { profile, changedDetails, changedTargets, newWeightKg }: ProfileEdit,
+): Profile {
+  const editedProfile = { ...profile, ...changedDetails };
   runTransaction(database, () => {
-    updateProfile(database, input.profile);
-    saveRelatedRecords(database, input.profile.id, input);
+    if (Object.keys(changedDetails).length > 0) {
+      updateProfile(database, editedProfile);
+    }
+    if (Object.keys(changedTargets).length > 0) {
+      saveTargets(database, profile.id, changedTargets);
+    }
+    saveWeight(database, profile.id, newWeightKg);
   });
+  return editedProfile;
 }

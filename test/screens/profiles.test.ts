@@ -23,8 +23,6 @@ import { createWaterEntry } from '@/db/water-entries';
 
 async function renderProfiles({ otherNames = [], ...phoneOptions } = {}) {
   const phone = await createOfflinePhone(phoneOptions);
-  // The profile that was created first is the active one.
-  jest.advanceTimersByTime(1);
   otherNames.forEach((name) => createProfile(phone.database, buildProfile({ name })));
   await renderApp(phone.services, '/profiles');
   return phone;

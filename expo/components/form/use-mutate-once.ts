@@ -2,8 +2,8 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 /**
- * Returns a `mutate` that ignores further calls unless the previous one failed. A double tap can
- * arrive before `isPending` has disabled the button.
+ * Returns a `mutate` that ignores further calls unless the previous one failed. A second tap can
+ * arrive before `isPending` has disabled the button, or after success while the screen closes.
  */
 export function useMutateOnce<Result, Variables>({
   mutate,

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { pickChangedFields } from '@/components/form/pick-changed-fields';
 import { useMutateOnce } from '@/components/form/use-mutate-once';
 import { RedirectBack } from '@/components/layout/RedirectBack';
 import { Button } from '@/design-system/Button';
@@ -24,7 +25,9 @@ function StoredMeasurementEditor({ measurement }: { measurement: Measurement }):
       title={t('measurements.editTitle')}
       initialData={initialData}
       isSaved={update.isSuccess}
-      onSave={(data) => updateMeasurement({ ...measurement, ...data })}
+      onSave={(data) =>
+        updateMeasurement({ ...measurement, ...pickChangedFields(initialData, data) })
+      }
     >
       <Button
         label={t('measurements.delete')}

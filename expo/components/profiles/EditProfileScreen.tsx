@@ -1,9 +1,9 @@
-import { areTargetsEqual } from '@miska/core/profiles/goal';
 import type { Profile } from '@miska/core/profiles/profile';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { pickChangedFields } from '@/components/form/pick-changed-fields';
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import { useMutateOnce } from '@/components/form/use-mutate-once';
 import { RedirectBack } from '@/components/layout/RedirectBack';
@@ -13,31 +13,33 @@ import { Button } from '@/design-system/Button';
 import { useCurrentTargets } from '@/hooks/goals';
 import { useRecentWeighIns } from '@/hooks/measurements';
 import { useProfiles, useUpdateProfile } from '@/hooks/profiles';
+import type { ProfileInput } from '@/use-cases/save-profile';
 
 import { DeleteProfileButton } from './DeleteProfileButton';
 import { GoalFields } from './GoalFields';
 import { GoalHistory } from './GoalHistory';
 import { navigateToToday } from './navigate-to-today';
 import { ProfileFields } from './ProfileFields';
-import { type ProfileFormOutput, useProfileForm } from './use-profile-form';
+import { useProfileForm } from './use-profile-form';
 
 function ProfileEditor({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
-  // Fixed at mount, so that untouched fields do not revert a goal that a sync delivers meanwhile.
+  const [initialProfile] = useState(profile);
   const [initialTargets] = useState(useCurrentTargets(profile.id));
   const [latestWeighIn] = useRecentWeighIns(profile.id, 1);
-  const form = useProfileForm(profile, initialTargets);
+  const form = useProfileForm(initialProfile, initialTargets);
   const { isDirty, dirtyFields } = form.formState;
   const update = useUpdateProfile();
   const updateProfile = useMutateOnce(update);
 
-  function saveChanges({ profile: details, targets, newWeightKg }: ProfileFormOutput): void {
+  function saveChanges({ details, targets, newWeightKg }: ProfileInput): void {
     // The height fields show a rounded value, which must not replace the stored one.
     const isHeightEdited = Object.values(dirtyFields.height ?? {}).includes(true);
-    const heightCm = isHeightEdited ? details.heightCm : profile.heightCm;
+    const heightCm = isHeightEdited ? details.heightCm : initialProfile.heightCm;
     updateProfile({
-      profile: { ...profile, ...details, heightCm },
-      targets: areTargetsEqual(targets, initialTargets) ? null : targets,
+      profile,
+      changedDetails: pickChangedFields(initialProfile, { ...details, heightCm }),
+      changedTargets: pickChangedFields(initialTargets, targets),
       newWeightKg,
     });
   }

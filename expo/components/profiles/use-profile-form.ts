@@ -12,6 +12,7 @@ import { allowEmpty } from '@/components/form/number-field-schema';
 import type { NewProfile } from '@/db/profiles';
 import { useCalendar } from '@/hooks/calendar';
 import { useFormatter } from '@/providers/contexts';
+import type { ProfileInput } from '@/use-cases/save-profile';
 
 import { createBirthYearSchema } from './birth-year-field-schema';
 import { createHeightSchema, formatHeightTexts, type HeightTexts } from './height-field-schema';
@@ -28,13 +29,7 @@ interface ProfileFormValues {
   newWeightKg: number | null;
 }
 
-export interface ProfileFormOutput {
-  profile: NewProfile;
-  targets: GoalTargets;
-  newWeightKg: number | null;
-}
-
-export type ProfileForm = UseFormReturn<ProfileFormValues, unknown, ProfileFormOutput>;
+export type ProfileForm = UseFormReturn<ProfileFormValues, unknown, ProfileInput>;
 
 function createNameSchema(t: TFunction): z.ZodString {
   return z
@@ -55,7 +50,7 @@ export function useProfileForm(
   const formatter = useFormatter();
   const { today } = useCalendar();
 
-  const schema: z.ZodType<ProfileFormOutput, ProfileFormValues> = z
+  const schema: z.ZodType<ProfileInput, ProfileFormValues> = z
     .object({
       name: createNameSchema(t),
       color: z.string(),
@@ -66,7 +61,7 @@ export function useProfileForm(
       newWeightKg: z.number().nullable(),
     })
     .transform(({ height, targets, newWeightKg, ...details }) => ({
-      profile: { ...details, heightCm: height },
+      details: { ...details, heightCm: height },
       targets,
       newWeightKg,
     }));
