@@ -2,11 +2,10 @@ import { PROFILE_COLORS } from '@miska/core/profiles/profile';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/design-system/Avatar';
 import { Row } from '@/design-system/Layout';
-import { spacing } from '@/design-system/tokens';
 import { Touchable } from '@/design-system/Touchable';
 
 import type { ProfileForm } from './use-profile-form';
@@ -22,42 +21,34 @@ const COLOR_NAMES = {
   '#6B6459': 'grey',
 } as const;
 
-/** The selected swatch previews the avatar. The row scrolls to the edges of its card. */
+/** The selected swatch previews the avatar. */
 export function ColorPicker({ control }: Pick<ProfileForm, 'control'>): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'color' });
   const name = useWatch({ control, name: 'name' }).trim();
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-    >
-      <Row role="radiogroup" aria-label={t('profiles.color')} style={styles.swatches}>
-        {PROFILE_COLORS.map((color) => {
-          const isSelected = color === field.value;
-          return (
-            <Touchable
-              key={color}
-              role="radio"
-              aria-label={t(`profiles.colors.${COLOR_NAMES[color]}`)}
-              aria-checked={isSelected}
-              onPress={() => field.onChange(color)}
-              style={styles.swatch}
-            >
-              <Avatar name={isSelected ? name : ''} color={color} isSelected={isSelected} />
-            </Touchable>
-          );
-        })}
-      </Row>
-    </ScrollView>
+    <Row role="radiogroup" aria-label={t('profiles.color')} canWrap>
+      {PROFILE_COLORS.map((color) => {
+        const isSelected = color === field.value;
+        return (
+          <Touchable
+            key={color}
+            role="radio"
+            aria-label={t(`profiles.colors.${COLOR_NAMES[color]}`)}
+            aria-checked={isSelected}
+            onPress={() => field.onChange(color)}
+            style={styles.swatch}
+          >
+            <Avatar name={isSelected ? name : ''} color={color} isSelected={isSelected} />
+          </Touchable>
+        );
+      })}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  swatches: { paddingHorizontal: spacing.sm },
-  swatch: { alignItems: 'center', justifyContent: 'center' },
+  // Two rows of four, because eight touch targets are wider than a phone.
+  swatch: { width: '25%', alignItems: 'center', justifyContent: 'center' },
 });
