@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { signInByEmail } from '@test/app/first-run';
+import { completeOnboarding, signInByEmail } from '@test/app/first-run';
 import { API_URL, backend, mockServer } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
 import { pressControl, renderApp } from '@test/app/render-app';
 import { requestSignOut, setAirplaneMode, switchAiConsent } from '@test/app/settings';
+import { createFakeServices } from '@test/fakes/create-fake-services';
 import {
   buildAccount,
   buildMeal,
@@ -192,5 +193,25 @@ describe('with a second account on the same phone', () => {
     await switchToFirstAccount();
 
     expect(services.watchBridge.getWidgetSnapshot().profileName).toBe('Child');
+  });
+});
+
+describe('on Profile Setup', () => {
+  beforeEach(async () => {
+    backend.account = buildAccount({ authUserId: 'parent@example.com' });
+    await renderApp(createFakeServices(API_URL));
+    await completeOnboarding();
+    await signInByEmail();
+  });
+
+  it('names the address that was used', () => {
+    expect(screen.getByText('Signed in as parent@example.com')).toBeOnTheScreen();
+  });
+
+  it('returns to Sign-in with no profile created', async () => {
+    await requestSignOut();
+
+    expect(screen.getByText('Sign in to Miska')).toBeOnTheScreen();
+    expect(backend.records).toEqual([]);
   });
 });

@@ -14,7 +14,6 @@ import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { Button } from '@/design-system/Button';
 import { Column } from '@/design-system/Layout';
 import { ListSection } from '@/design-system/ListSection';
-import { useAccount } from '@/hooks/account';
 import { useSetPreferences } from '@/hooks/preferences';
 
 import { AboutSection } from './AboutSection';
@@ -22,13 +21,12 @@ import { AiConsentSection } from './AiConsentSection';
 import { FamilySection } from './FamilySection';
 import { LinkRow } from './LinkRow';
 import { SignOutButton } from './SignOutButton';
+import { useAccountEmail } from './use-account-email';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const setPreferences = useSetPreferences();
-  const { authUserId } = useAccount();
-  // An Apple account with no email address has an opaque id here.
-  const email = authUserId.includes('@') ? authUserId : undefined;
+  const email = useAccountEmail();
   const hasWidgets = Platform.OS !== 'android';
 
   return (
