@@ -1,4 +1,6 @@
+import { shiftDate } from '@miska/core/calendar/local-date';
 import { createEmptyMeasurement } from '@miska/core/measurements/measurement';
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { deleteRow } from '@test/app/delete-row';
 import { createOfflinePhone } from '@test/app/offline-phone';
@@ -15,8 +17,8 @@ function seedMeasurement(overrides) {
   createMeasurement(phone.database, { ...measurement, ...overrides });
 }
 
-async function renderMeasurements({ units = 'metric', measurements = [] } = {}) {
-  phone = await createOfflinePhone({ preferences: { units } });
+async function renderMeasurements({ measurements = [], ...preferences } = {}) {
+  phone = await createOfflinePhone({ preferences });
   measurements.forEach(seedMeasurement);
   await renderApp(phone.services, '/measurements');
 }
@@ -32,12 +34,22 @@ function listStoredMeasurements() {
 }
 
 describe('adding', () => {
-  it.each(['72.5', ' 72,5 '])('reads "%s" as 72.5 kg', async (text) => {
+  it.each(['72,5', '72.5', ' 72,5 '])('reads "%s" as 72.5 kg', async (text) => {
     await renderMeasurements();
 
     await addWeight(text);
 
     expect(screen.getByRole('button', { name: 'Today, 72.5 kg' })).toBeOnTheScreen();
+  });
+
+  it.each(['72,5', '72.5', ' 72,5 '])('reads "%s" as 72.5 kg in Ukrainian', async (text) => {
+    await renderMeasurements({ language: 'uk' });
+
+    await pressControl('Додати замір');
+    await fillField('Вага', text);
+    await pressControl('Зберегти');
+
+    expect(screen.getByRole('button', { name: 'Сьогодні, 72,5 кг' })).toBeOnTheScreen();
   });
 
   it('stores pounds as kilograms and shows the same pounds again', async () => {
@@ -139,10 +151,20 @@ describe('the list', () => {
     expect(screen.getByText('−0.6 kg since 1 Jan 2027')).toBeOnTheScreen();
   });
 
+  it('reads another page whenever its end is reached', async () => {
+    const measurements = Array.from({ length: 120 }, (_, index) => ({
+      date: shiftDate(TODAY, -index),
+      weightKg: 70,
+    }));
+
+    // Rows have no height in Jest, so the list reaches its end without scrolling.
+    await renderMeasurements({ measurements });
+
+    expect(screen.UNSAFE_getByType(FlashList).props.data).toHaveLength(120);
+  });
+
   it('shows no measurement of another profile', async () => {
     phone = await createOfflinePhone();
-    // The profile that was created first is the active one.
-    jest.advanceTimersByTime(1);
     const otherProfile = createProfile(phone.database, buildProfile({ name: 'Dad' }));
     seedMeasurement({ profileId: otherProfile.id, weightKg: 90 });
 
