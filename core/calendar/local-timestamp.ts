@@ -6,8 +6,8 @@ import { type LocalDate, parseLocalDate, toLocalDate } from './local-date';
 const MS_PER_MINUTE = 60_000;
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
-/** An ISO 8601 instant in UTC. */
-export const instantSchema = z.iso.datetime();
+/** An ISO 8601 instant with any offset and precision, so two must be parsed to be compared. */
+export const instantSchema = z.iso.datetime({ offset: true });
 export const utcOffsetMinutesSchema = z
   .int()
   .min(-MAX_UTC_OFFSET_MINUTES)

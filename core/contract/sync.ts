@@ -27,9 +27,11 @@ export type RecordData<Type extends RecordType> = NonNullable<
   Extract<SyncRecord, { type: Type }>['data']
 >;
 
-/** Only `id` is checked here: each record is validated apart, so an invalid one blocks no other. */
+/** Accepts any value: each record is validated apart, so an invalid one blocks no other. */
+const pushedRecordSchema = z.looseObject({ id: z.string().nullable() }).catch({ id: null });
+
 export const pushRequestSchema = z.object({
-  records: z.array(z.looseObject({ id: z.string() })).max(MAX_PUSH_RECORD_COUNT),
+  records: z.array(pushedRecordSchema).max(MAX_PUSH_RECORD_COUNT),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
@@ -42,7 +44,8 @@ const rejectionCodeSchema = z.enum([
 export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
 
 const pushResultSchema = z.object({
-  id: z.string(),
+  /** `null` if the pushed value has no string `id`. */
+  id: z.string().nullable(),
   status: z.enum(['accepted', 'superseded', 'rejected']),
   code: rejectionCodeSchema.optional(),
 });

@@ -7,6 +7,9 @@ import type { HttpServer } from '../http/http-server';
 import { toAccountResponse } from './account-response';
 import { deleteAccount, updateAccount } from './accounts';
 
+const MIN_YEAR = 1970;
+const MAX_YEAR = 9999;
+
 interface Dependencies {
   database: Database;
   appleVerifier: AppleVerifier | null;
@@ -17,11 +20,13 @@ function parseInstant(name: string, instant: string | null | undefined): Date | 
   if (typeof instant !== 'string') {
     return instant;
   }
+  const date = new Date(instant);
   // ISO 8601 allows years, such as 0000, that do not round-trip through a timestamp column.
-  if (Date.parse(instant) < 0) {
-    throw new ApiError('invalid_request', { message: `body/${name}: Expected 1970 or later` });
+  if (date.getUTCFullYear() < MIN_YEAR || date.getUTCFullYear() > MAX_YEAR) {
+    const message = `body/${name}: Expected a year from ${MIN_YEAR} to ${MAX_YEAR} in UTC`;
+    throw new ApiError('invalid_request', { message });
   }
-  return new Date(instant);
+  return date;
 }
 
 export function registerAccountRoutes(

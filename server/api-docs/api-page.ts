@@ -74,7 +74,8 @@ export function createApiPage(): string {
 \`npm run generate:api-docs\` writes this page from the schemas in \`core/contract/\`.
 [openapi.json](openapi.json) has the type and range of every field, and [server.md](server.md) has the limits.
 
-Bodies are JSON, ids are UUIDs, instants are ISO 8601 in UTC, and values are metric. \`?\` marks an optional field.
+Bodies are JSON, ids are UUIDs, and values are metric. \`?\` marks an optional field, and unknown fields are ignored.
+An instant is ISO 8601 with seconds and with \`Z\` or an offset: \`2027-01-08T12:00:00+02:00\`.
 A request carries \`Authorization: Bearer <token>\` unless its route needs no token.
 
 ## Routes
@@ -88,10 +89,12 @@ ${formatTable(['Object', 'Fields'], objectRows)}
 ## Sync records
 
 A record is \`{type, id, profileId, updatedAt, data}\`. \`data\` is \`null\` in a tombstone, and a profile's \`profileId\` is its own \`id\`.
+A pull returns ids in lower case and instants as they were pushed.
 
 ${formatTable(['`type`', '`data`'], recordRows)}
 
-A push result is \`{id, status, code?}\`. A record is \`accepted\` if it is new or has a later \`updatedAt\` than the stored one, and is otherwise \`superseded\`.
+A push result is \`{id, status, code?}\`, with \`id\` as it was sent, or \`null\` if the record has none.
+A record is \`accepted\` if it is new or has a later \`updatedAt\` than the stored one, and is otherwise \`superseded\`.
 A profile's tombstone wins whatever \`updatedAt\` says and erases the profile's records; later records of that profile are \`superseded\`.
 A \`rejected\` record blocks no other:
 

@@ -3,8 +3,8 @@ import { type RejectionCode, type SyncRecord, syncRecordSchema } from '@miska/co
 
 /** A pushed record, valid or rejected. `id` is as the client wrote it. */
 export type BatchEntry =
-  | { id: string; record: SyncRecord; code?: undefined }
-  | { id: string; record?: undefined; code: RejectionCode };
+  | { id: string | null; record: SyncRecord; code?: undefined }
+  | { id: string | null; record?: undefined; code: RejectionCode };
 
 function isOversized(input: object): boolean {
   try {
@@ -16,7 +16,7 @@ function isOversized(input: object): boolean {
 }
 
 /** A valid record is returned with its text cleaned and its unknown fields removed. */
-export function validateRecord(input: { id: string }): BatchEntry {
+export function validateRecord(input: { id: string | null }): BatchEntry {
   const { id } = input;
   if (isOversized(input)) {
     return { id, code: 'record_too_large' };

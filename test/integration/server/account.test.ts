@@ -8,6 +8,8 @@ import { describe, expect } from 'vitest';
 
 import { dumpDatabase, ESTIMATE_REQUEST, setPlan, test } from './fixtures';
 
+const YEAR_RANGE_MESSAGE = 'body/aiConsentAt: Expected a year from 1970 to 9999 in UTC';
+
 describe('updating the account', () => {
   test('stores every preference', async ({ client }) => {
     const update = {
@@ -24,6 +26,16 @@ describe('updating the account', () => {
     expect((await client.get('/account')).body).toMatchObject(update);
   });
 
+  test.for([
+    '2026-01-08T10:00:00Z',
+    '2026-01-08T12:00:00+02:00',
+    '2026-01-08T10:00:00.000000+00:00',
+  ])('accepts the instant %s', async (aiConsentAt, { client }) => {
+    const response = await client.put('/account', { aiConsentAt });
+
+    expect(response.body.aiConsentAt).toBe('2026-01-08T10:00:00.000Z');
+  });
+
   test('with no fields changes nothing', async ({ client }) => {
     const { body: account } = await client.get('/account');
 
@@ -36,7 +48,9 @@ describe('updating the account', () => {
 
   test.for([
     [{ timeZone: 'Mars/Olympus' }, 'body/timeZone: Expected an IANA time zone name'],
-    [{ aiConsentAt: '0000-01-01T00:00:00Z' }, 'body/aiConsentAt: Expected 1970 or later'],
+    [{ aiConsentAt: '2026-01-08T10:00:00' }, 'body/aiConsentAt: Invalid ISO datetime'],
+    [{ aiConsentAt: '0000-01-01T00:00:00Z' }, YEAR_RANGE_MESSAGE],
+    [{ aiConsentAt: '9999-12-31T23:00:00-05:00' }, YEAR_RANGE_MESSAGE],
   ])('rejects %j and names the field', async ([update, message], { client }) => {
     const response = await client.put('/account', update);
 
