@@ -7,6 +7,8 @@ import { ApiError } from '../http/api-error';
 /** Shorter than the app's 20 s, so that the app receives `llm_failed`. */
 const DEFAULT_TIMEOUT_MS = 17_000;
 
+const REASONING_PATTERN = /^\s*<think>.*?<\/think>/s;
+
 export interface LlmConfig {
   /** An OpenAI-compatible endpoint, with its `/v1` path. */
   baseUrl: string;
@@ -15,7 +17,11 @@ export interface LlmConfig {
   timeoutMs?: number;
 }
 
-export type Prompt = Pick<ChatCompletionCreateParamsNonStreaming, 'messages' | 'response_format'>;
+/** Has no `max_tokens`, which hosted reasoning models reject. */
+export type Prompt = Pick<
+  ChatCompletionCreateParamsNonStreaming,
+  'messages' | 'response_format' | 'max_completion_tokens'
+>;
 
 interface ChatClient {
   /** Returns the validated JSON reply, or throws `llm_failed`. */
@@ -36,6 +42,12 @@ function getReplyText(completion: OpenAI.ChatCompletion): string {
     throw new ApiError('llm_failed', { message: "The LLM's reply is truncated." });
   }
   return choice.message.content;
+}
+
+/** Some servers leave the model's reasoning or a Markdown code fence around the JSON object. */
+function extractJson(replyText: string): string {
+  const answer = replyText.replace(REASONING_PATTERN, '');
+  return answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1);
 }
 
 /** Never quotes the message of `error`, which can repeat the prompt or the reply. */
@@ -75,7 +87,8 @@ export function createChatClient(config: LlmConfig): ChatClient {
       const signal = callerSignal ? AbortSignal.any([timeoutSignal, callerSignal]) : timeoutSignal;
       try {
         const completion = await client.chat.completions.create({ model, ...prompt }, { signal });
-        return schema.parse(JSON.parse(getReplyText(completion)));
+        const json = extractJson(getReplyText(completion));
+        return schema.parse(JSON.parse(json));
       } catch (cause) {
         const message = timeoutSignal.aborted
           ? `The LLM did not answer within ${timeoutMs} ms.`

@@ -12,6 +12,9 @@ import { LANGUAGE_NAMES } from './language-names';
 
 const PNG_BASE64_PREFIX = 'iVBORw0KGg';
 
+/** Fits a meal of 50 items, and stops a model that repeats itself. Reasoning tokens count too. */
+const MAX_COMPLETION_TOKEN_COUNT = 8192;
+
 // A model writes the fields in this order, so it reasons about the portion before the numbers.
 // The format has no ranges: constrained decoding would turn 6000 into a plausible 600.
 const RESPONSE_FORMAT = zodResponseFormat(
@@ -84,5 +87,6 @@ export function createEstimatePrompt(request: EstimateRequest): Prompt {
       createUserMessage(request),
     ],
     response_format: RESPONSE_FORMAT,
+    max_completion_tokens: MAX_COMPLETION_TOKEN_COUNT,
   };
 }

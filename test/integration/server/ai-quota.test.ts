@@ -88,7 +88,7 @@ test('failed calls have their own rate limit', async () => {
   expect(server.llm.requests).toHaveLength(2);
 });
 
-test('a client that disconnects cancels the LLM call and pays nothing', async () => {
+test('a client that disconnects cancels the LLM call and uses no action', async () => {
   const server = await startServerForTest({ llmTimeoutMs: 600_000 });
   const client = await signInWithConsent(server);
   const controller = new AbortController();

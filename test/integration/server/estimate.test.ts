@@ -11,6 +11,7 @@ import {
 } from './fixtures';
 
 const [EGGS] = MOCK_ESTIMATE_ITEMS;
+const VALID_CONTENT = JSON.stringify({ items: [EGGS] });
 const LLM_FAILED = { status: 502, body: { code: 'llm_failed' } };
 
 function requestEstimate(client, overrides = {}) {
@@ -35,6 +36,15 @@ describe('an estimate', () => {
     server.llm.setResponder((response) => sendJsonReply(response, { items }));
 
     expect((await requestEstimate(client)).body.items[0].name).toBe('🥚'.repeat(60));
+  });
+
+  test.for([
+    ['in a code fence', '```json\n' + VALID_CONTENT + '\n```'],
+    ['after reasoning', '<think>\nNot {"items": []}.\n</think>\n\n' + VALID_CONTENT],
+  ])('reads a reply %s', async ([, content], { server, client }) => {
+    server.llm.setResponder((response) => sendCompletion(response, { content }));
+
+    expect((await requestEstimate(client)).body.items).toEqual([EGGS]);
   });
 
   test('accepts a photo of the largest size', async ({ client }) => {
@@ -101,6 +111,12 @@ describe('the request to the LLM', () => {
     ]);
   });
 
+  test('limits the length of the reply', async ({ server, client }) => {
+    await requestEstimate(client);
+
+    expect(server.llm.requests[0].body.max_completion_tokens).toBe(8192);
+  });
+
   test('has no authorization header without an API key', async ({ server, client }) => {
     await requestEstimate(client);
 
@@ -109,18 +125,17 @@ describe('the request to the LLM', () => {
 });
 
 describe('llm_failed counts nothing', () => {
-  const validContent = JSON.stringify({ items: [EGGS] });
-
   test.for([
     ['an error status', (response) => response.writeHead(500).end()],
     ["the LLM's own rate limit", (response) => response.writeHead(429).end()],
     ['a dropped connection', (response) => response.destroy()],
     ['a body that is no completion', (response) => response.end('<html></html>')],
     ['a refusal', (response) => sendCompletion(response, { content: null, refusal: 'No.' })],
+    ['a reply with no JSON', (response) => sendCompletion(response, { content: 'Two eggs.' })],
     ['truncated JSON', (response) => sendCompletion(response, { content: '{"items": [{"na' })],
     [
       'the token limit',
-      (response) => sendCompletion(response, { content: validContent }, 'length'),
+      (response) => sendCompletion(response, { content: VALID_CONTENT }, 'length'),
     ],
     ['negative grams', (response) => sendJsonReply(response, { items: [{ ...EGGS, grams: -5 }] })],
     ['an empty name', (response) => sendJsonReply(response, { items: [{ ...EGGS, name: ' ' }] })],
