@@ -72,6 +72,10 @@ export async function createHttpServer({ log, isBehindProxy }: HttpOptions): Pro
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found');
   });
+  // A phone's HTTP cache could otherwise reuse a pulled page, and keep it after sign-out.
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   drainConnectionsOnClose(server);
   await server.register(compressionPlugin, COMPRESSION_OPTIONS);
   return server;

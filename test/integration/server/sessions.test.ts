@@ -63,3 +63,10 @@ test('using a session renews it', async ({ server, client }) => {
 test('a token is not stored', async ({ server, client }) => {
   expect(await dumpDatabase(server)).not.toContain(client.token);
 });
+
+test.for(['/account', '/sync/pull'])(
+  'a response of %s forbids caching',
+  async (path, { client }) => {
+    expect((await client.get(path)).headers.get('cache-control')).toBe('no-store');
+  },
+);
