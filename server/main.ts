@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { createLlm } from './ai/llm';
 import { createAppleVerifier } from './auth/apple-verifier';
 import { rejectingPurchaseVerifier } from './billing/purchase-verifier';
@@ -9,6 +7,14 @@ import { closeDatabase, openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate-database';
 import { createSmtpMailer } from './mail/mailer';
 import { runCommand } from './run-command';
+
+/** The listeners stay: npm forwards a signal that the terminal has already sent to the server. */
+function waitForShutdownSignal(): Promise<unknown> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve);
+    process.on('SIGTERM', resolve);
+  });
+}
 
 runCommand(async () => {
   const config = readConfig(process.env);
@@ -28,7 +34,7 @@ runCommand(async () => {
   const url = await server.listen({ host: config.host, port: config.port });
   console.log(`Miska server listening at ${url}`);
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await waitForShutdownSignal();
   await server.close();
   await closeDatabase(database);
 });

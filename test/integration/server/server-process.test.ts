@@ -33,6 +33,13 @@ async function startProcess(server, token) {
   return { ...serverProcess, ...createApiClient(serverProcess.url, token) };
 }
 
+function isRefusingConnections(instance) {
+  return instance.get('/healthz').then(
+    () => false,
+    () => true,
+  );
+}
+
 describe('the production server', () => {
   test('mails a working code from MAIL_FROM', async ({ server }) => {
     const instance = await startProcess(server);
@@ -87,17 +94,24 @@ describe('the production server', () => {
     let exitCode;
     server.llm.setResponder(async (response, request) => {
       exitCode = instance.stop('SIGTERM');
-      await waitUntil(() =>
-        instance.get('/healthz').then(
-          () => false,
-          () => true,
-        ),
-      );
+      await waitUntil(() => isRefusingConnections(instance));
       sendDefaultReply(response, request);
     });
 
     expect((await instance.post('/ai/estimate', ESTIMATE_REQUEST)).status).toBe(200);
     expect(await exitCode).toBe(0);
+  });
+
+  test('finishes a running estimate when a signal arrives twice', async ({ server, client }) => {
+    const instance = await startProcess(server, client.token);
+    server.llm.setResponder(async (response, request) => {
+      instance.stop('SIGINT');
+      await waitUntil(() => isRefusingConnections(instance));
+      instance.stop('SIGINT');
+      sendDefaultReply(response, request);
+    });
+
+    expect((await instance.post('/ai/estimate', ESTIMATE_REQUEST)).status).toBe(200);
   });
 
   test('exits on SIGTERM while a connection has sent no request', async ({ server }) => {
