@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { Language } from '@miska/core/language';
 import { createTransport } from 'nodemailer';
 
+import { ApiError } from '../http/api-error';
 import { createSignInMessage } from './sign-in-message';
 
 /** Shorter than the app's 20 s, so that the app receives `mail_failed`. */
@@ -20,7 +21,7 @@ interface SmtpConfig {
 
 async function rejectAfter(timeoutMs: number): Promise<never> {
   await setTimeout(timeoutMs, undefined, { ref: false });
-  throw new Error(`The SMTP exchange exceeded ${timeoutMs} ms`);
+  throw new ApiError('mail_failed', { message: `The SMTP exchange exceeded ${timeoutMs} ms.` });
 }
 
 export function createSmtpMailer({

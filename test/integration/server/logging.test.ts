@@ -38,6 +38,18 @@ test('an SMTP failure is logged without the address', async () => {
   expect(getLog()).not.toContain('confidential');
 });
 
+test('an SMTP timeout is logged with its reason', async () => {
+  const lines = [];
+  const stream = { write: (line) => lines.push(line) };
+  const server = await startServerForTest({ log: { level: 'error', stream }, smtpTimeoutMs: 300 });
+  server.smtp.setBehavior('hang');
+
+  await server.anonymous.post('/auth/code', { email: 'parent@miska.test', language: 'en' });
+
+  // The timeout of one step and that of the whole exchange can expire in either order.
+  expect(lines.join('')).toMatch(/exceeded 300 ms|ETIMEDOUT/);
+});
+
 test('an LLM error that quotes the prompt is logged without it', async () => {
   const { server, client, getLog } = await startLoggingServer();
   server.llm.setResponder((response, { body }) =>
