@@ -49,6 +49,12 @@ describe.for(BODY_ENDPOINTS)('$method $url', ({ method, url, bodyLimit }) => {
   });
 });
 
+test.for(ALL_ENDPOINTS)('$method $url refuses oversized headers', async (endpoint, { server }) => {
+  const response = await sendRawRequest(server, { ...endpoint, token: 'x'.repeat(20_000) });
+
+  expect(response.status).toBe(431);
+});
+
 test('an oversized body with no declared length is refused', async ({ server }) => {
   const response = await sendRawRequest(server, {
     ...ENDPOINTS.requestCode,
