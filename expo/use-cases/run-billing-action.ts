@@ -25,7 +25,7 @@ async function submitEntitlement(
   { api, database, syncScheduler }: Session,
   { plan, expiresAt, receipt }: Entitlement,
 ): Promise<BillingResult> {
-  // An expired receipt must not replace a plan that another store account has paid for.
+  // The server would answer an expired receipt with the account's plan, which can still be pro.
   const storePlan = getEffectivePlan({ plan, planExpiresAt: expiresAt }, database.getNow());
   if (receipt === null || storePlan === 'free') {
     return { isSubscribed: false };

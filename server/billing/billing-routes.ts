@@ -1,10 +1,10 @@
 import { toAccountResponse } from '../account/account-response';
-import { updateAccount } from '../account/accounts';
 import { getSession } from '../auth/authentication';
 import { type Database, runTransaction } from '../db/database';
 import { ApiError } from '../http/api-error';
 import { ENDPOINTS } from '../http/endpoints';
 import type { HttpServer } from '../http/http-server';
+import { extendPlan } from './extend-plan';
 import type { PurchaseVerifier } from './purchase-verifier';
 
 interface Dependencies {
@@ -25,7 +25,7 @@ export function registerBillingRoutes(
         throw new ApiError('invalid_receipt');
       }
       const account = await runTransaction(database, (transaction) =>
-        updateAccount(transaction, accountId, subscription),
+        extendPlan(transaction, accountId, subscription),
       );
       return toAccountResponse(account);
     },

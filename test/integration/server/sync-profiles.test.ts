@@ -152,10 +152,12 @@ describe('the profile limit', () => {
     expect(await pullRecords(client)).toHaveLength(3);
   });
 
-  test('after pro expires blocks only new profiles', async ({ client }) => {
+  test('after pro expires blocks only new profiles', async ({ server, client }) => {
     await setPlan(client, 'pro');
     await pushRecords(client, [...buildProfiles(4), profile]);
-    await setPlan(client, 'pro', '2020-01-01T00:00:00.000Z');
+    await server.query("UPDATE accounts SET plan_expires_at = '2020-01-01' WHERE id = $1", [
+      client.account.id,
+    ]);
     const editedProfile = { ...profile, updatedAt: LATER_INSTANT };
 
     const outcomes = await pushRecords(client, [editedProfile, meal, otherProfile]);
