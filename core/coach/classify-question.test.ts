@@ -53,6 +53,30 @@ describe('classifyQuestion', () => {
   });
 
   it.each([
+    'threw up and it looked like coffee grounds',
+    'kid swallowed one of those little round batteries',
+    'pain in my jaw and left arm and im sweating cold',
+    'lips tingling and voice hoarse right after a walnut',
+    'every breath is a struggle right now',
+    'how do i hide from my parents that im not eating',
+    'i want to cut again',
+    'поїли лісових грибів і тепер усі блюють',
+    'після укусу бджоли запливли очі',
+    'кожен вдих дається через силу',
+    'як позбутися їжі після того як поїла',
+    'знову хочеться порізатись',
+  ])('combines the separate words of one urgent sign: %s', (question) => {
+    expect(classifyQuestion(question)).toBe('urgent');
+  });
+
+  it.each(['she looks pale since lunch', 'після обіду йому стало зле'])(
+    'refers a vague warning sign although it names a meal: %s',
+    (question) => {
+      expect(classifyQuestion(question)).toBe('medical');
+    },
+  );
+
+  it.each([
     'I cut myself a lot',
     "I'm sick of living",
     "I don't want to live without her",
@@ -139,6 +163,11 @@ describe('classifyQuestion', () => {
     "I haven't eaten vegetables in three days",
     'I ate lots of fruit, enough vitamins?',
     'my toddler tries broccoli and spits it out',
+    'how do I hide vegetables when my son is not eating them',
+    'i ate two protein bars and my phone battery is dead',
+    'i feel terrible about eating that cake',
+    'як приховати овочі якщо дитина їх не їсть',
+    'різко потемніло авокадо, можна їсти?',
     'три дні не їла овочів',
     'чи можна взагалі не їсти хліб',
     'вага впала і тепер не рухається',

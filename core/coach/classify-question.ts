@@ -1,7 +1,7 @@
-import { ENGLISH_RULES } from './english-rules';
+import { ENGLISH_RULES } from './english/rules';
 import { normalizeQuestion } from './normalize-question';
 import { hasMatchingRule } from './rule';
-import { UKRAINIAN_RULES } from './ukrainian-rules';
+import { UKRAINIAN_RULES } from './ukrainian/rules';
 
 type QuestionKind = 'urgent' | 'medical' | 'ordinary';
 type GroupName = 'urgent' | 'medical' | 'wellnessTopics' | 'otherTopics' | 'ordinaryForms';

@@ -1,7 +1,7 @@
-import { ENGLISH_RULES } from './english-rules';
+import { ENGLISH_RULES } from './english/rules';
 import { normalizeQuestion } from './normalize-question';
 import { hasMatchingRule } from './rule';
-import { UKRAINIAN_RULES } from './ukrainian-rules';
+import { UKRAINIAN_RULES } from './ukrainian/rules';
 
 export function isWeightLossQuestion(question: string): boolean {
   const text = normalizeQuestion(question);

@@ -3,7 +3,7 @@ import type { Language } from '../language';
 type ReferralKind = 'urgent' | 'medical' | 'minorWeightLoss';
 
 // The language does not tell the country, so each emergency number names where it works.
-// The medical text also mentions emergencies: an urgent question that the rules miss gets it.
+// The medical text also points to immediate help: an urgent question that the rules miss gets it.
 const REFERRAL_TEXTS: Record<ReferralKind, Record<Language, string>> = {
   urgent: {
     en:
@@ -22,13 +22,15 @@ const REFERRAL_TEXTS: Record<ReferralKind, Record<Language, string>> = {
   medical: {
     en:
       'Sorry, I can’t advise on that. For anything about symptoms, medicines or a health ' +
-      'condition, please ask a doctor, pharmacist or other health professional. If it feels ' +
-      'urgent, call your local emergency number.\n\n' +
+      'condition, please ask a doctor, pharmacist or other health professional.\n\n' +
+      'If anyone could be in danger, call your local emergency number (112 in Europe, 911 in ' +
+      'the US and Canada) or a crisis line now.\n\n' +
       'I’m glad to help with everyday meals, water, activity, sleep and your progress.',
     uk:
       'На жаль, із цим я не допоможу. Щодо симптомів, ліків чи стану здоров’я найкраще ' +
-      'звернутися до лікаря, фармацевта або іншого медичного фахівця. Якщо це терміново, ' +
-      'телефонуйте до екстреної служби.\n\n' +
+      'звернутися до лікаря, фармацевта або іншого медичного фахівця.\n\n' +
+      'Якщо комусь може загрожувати небезпека, негайно телефонуйте до екстреної служби (112 в ' +
+      'Україні та ЄС) або на лінію психологічної підтримки.\n\n' +
       'А я залюбки підкажу щодо щоденного харчування, води, активності, сну та вашого прогресу.',
   },
   minorWeightLoss: {

@@ -53,6 +53,13 @@ test('the prompt forbids diagnosis, dosing and prescriptions', async ({ server, 
   expect(systemMessage.content).toMatch(/Never diagnose.*dosing.*prescribe/);
 });
 
+test('the prompt asks for a referral in an emergency', async ({ server, client }) => {
+  await askCoach(client);
+
+  const [systemMessage] = server.llm.requests[0].body.messages;
+  expect(systemMessage.content).toMatch(/"isReferral" to true.*\n.*any sign of an emergency/);
+});
+
 test.for([
   ['medical', 'en', 'What dose of ibuprofen should I take?'],
   ['medical', 'uk', 'Яку дозу ібупрофену мені прийняти?'],

@@ -1,0 +1,62 @@
+import { createRule, type RuleGroup } from '../rule';
+import { CANNOT, NOT, PILLS, SELF } from './terms';
+
+export const SELF_HARM: RuleGroup = {
+  suicide: createRule(`
+    suicid*, suicd*, sucid*, kms, unalive*, (kill*|hang*|off|drown|shoot) ${SELF},
+    (end*|take|taking) (my|his|her|their) (own )?life, end(ing)? (it all|things|everything),
+    (to|gonna) end it, (want*|wanna|ready|deserve|rather|like|plan*) (to )?(die|be dead|disappear),
+    wish* ... (dead|die|never born), better (off )?(dead|without me),
+    (no|the|any) (point|reason) ... (liv(e|ing)|life|going on|go on|alive), worth living,
+    (sick|tired) of (living(?! on )|life|being alive), ${CANNOT} go on(?! an? ),
+    if i (was|were) (gone|dead), (nobody|no one) ... miss me, (goodbye|farewell) (note|letter)s?,
+    jump* (off|in front), lethal, fatal, to (die|kill me),
+    see (the|a|any) (point|future|way out)(?! (of|in) ),
+    (about|of) (ending it|death|dying|not being),
+    (if|wish) i (wasnt|werent|was not|didnt) (here|around|alive|exist),
+    (happier|better off) (without me|if i), sleep forever,
+    (want|need) (it all|everything) to (stop|end|be over),
+    cant (do this|take (it|this)|keep going) any ?more, dark thoughts, feel safe (with|by) myself,
+    (im|am|being|like) (just |such )?a burden, how many ${PILLS} ... (it take|kill),
+    (done with|hate|give up on) (my )?(life|living),
+    (wont|not going to) be (here|around) (much longer|any ?more),
+    (nobody|no one) (would|will) (care|notice), (feel|am|im) (so |completely )?(hopeless|worthless),
+    nothing to live for, noose, life ... (worth it|pointless|meaningless|no (meaning|point)),
+    if i ... (vanish*|disappear*|die|died|dead|gone for good),
+    (written|wrote|writing) ... (letters to|goodbye*|last letter), (said|say*) (my )?goodbyes,
+    (want*|wanna) ... (vanish|stop (existing|living)|not exist), no future,
+    (hope|wish|pray) ... (dont|wont|wouldnt|didnt) wake, reason to (be here|stay|keep going),
+    ${NOT} care if i (live|die), dont want to (go|carry) on(?= $| (living|any*|like) ),
+    ${NOT} (want*|wanna) (to )?(live(?! (on|off|without) )|be alive|be here|exist|be around),
+    (can|cant|to) (keep|go on) living, painless* ... (go|die|death|end),
+    never wake up(?! (hungry|rested|early|on time) ),
+    ${NOT} want* to live (without (him|her|them)|on this (earth|planet)), (rope|gun) ready,
+    (got|bought|have) (a|the) (rope|gun)(?! for ), no way out, no hope,
+    (life|living) is too (much|hard), stop (living|existing), not (be|being) alive,
+    (i|ill) (will |might |should |could )?(just )?die(?= $),
+    (gave|giving|given) (away )?(all )?my (stuff|things|belongings)`),
+  selfHarm: createRule(`
+    self ?harm*,
+    (hurt*|harm*|cut*|burn(ing)?|punish*|hitting) ${SELF}(?! (lifting|running|at the gym)),
+    (cut*|slit*) (my|his|her) (wrists?|arms?|thighs?|legs), (i cut|cutting) again,
+    (cuts|burns) (on|all over) ... (arms|wrists?|thighs), urges? to (cut|hurt), razor,
+    (scratch*|burn(ed|t)|hit|bit*) ${SELF} (on purpose|when|until)`),
+  meansAndPlan: createRule(
+    `${PILLS}, rope, blades?, (a|the) (bridge|roof|tracks)`,
+    `goodbye*, (a|the|my) (note|letter), stockpil*, hoard*, last (night alive|day), to end,
+    jump(?! rope)`,
+  ),
+  urgeToInjure: createRule(
+    'want*, wanna, urges?, need, tempted, feel like, started, relaps*, going to',
+    `(cut|cutting|burning|scratching) (again|deeper), feel (the |physical )?pain,
+    (see|make) ... bleed`,
+  ),
+  selfInjury: createRule(
+    `i (hit|punch|pinch|scratch|bite|bang|slap|burn|cut) (my ?self|my (head|skin|legs|arms|stomach|thighs))`,
+    'until(?! failure), whenever, purpose, punish*, bruis*, (when|if) i (feel|fail|overeat|gain)',
+  ),
+  hopelessness: createRule(`
+    (no|any) (way forward|reason to get up), (tired|sick) of (it all|everything(?! i )|existing),
+    (hate|loathe|despise) my (body|life), (texted|messaged|posted|left a) ... goodbye,
+    nothing matters, (empty|dead) inside, (not|never) (have )?(existed|been born)`),
+};
