@@ -249,3 +249,23 @@ describe('after another account signs in', () => {
     expect(screen.getByText('8,200 / 8,000')).toBeOnTheScreen();
   });
 });
+
+describe('the row in Settings', () => {
+  it('opens the health screen', async () => {
+    await renderApp(phone.services, '/settings');
+
+    await pressControl('Apple Health, Not connected');
+
+    expect(screen.getByRole('button', { name: 'Connect Apple Health' })).toBeOnTheScreen();
+  });
+
+  it('names the connected profile', async () => {
+    await renderAndConnect('/');
+
+    await pressControl('Settings');
+
+    expect(
+      screen.getByRole('button', { name: 'Apple Health, Connected for Mum' }),
+    ).toBeOnTheScreen();
+  });
+});
