@@ -37,7 +37,7 @@ export function Conversation({ profile, draft }: ConversationProps): ReactNode {
         />
       }
     >
-      {/* The padding is the keyboard's overlap with this view, which excludes the tab bar. */}
+      {/* Needs no offset: its position is relative to `ScreenFrame`, which starts at y = 0. */}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {hasMessages || draft.isPending ? (
           <MessageList
