@@ -20,7 +20,7 @@ export function ConnectionCard(): ReactNode {
   const store = t(`health.${HEALTH_STORE}.name`);
   return (
     <Card gap="lg">
-      <Row gap="md">
+      <Row gap="md" canWrap>
         <IconTile icon={HeartPulse} />
         <Text variant="heading" aria-live="polite">
           {connectionText}

@@ -40,7 +40,7 @@ function CalorieAverage({ amount, target, dayCount }: DailyAverage): ReactNode {
         <Text variant="title">
           {formatInteger(amount)}{' '}
           <Text variant="detail" color="textSecondary">
-            {progress ? `/ ${formatAmount(target, 'kcal')}` : t('units.kcal')}
+            {progress ? `/\u00A0${formatAmount(target, 'kcal')}` : t('units.kcal')}
           </Text>
         </Text>
         <Text variant="caption" color="textSecondary">
