@@ -48,6 +48,8 @@ export async function startSmtpMock(): Promise<SmtpMock> {
       }
     },
   });
+  // A client that times out within a message resets its socket, which is an `error` event.
+  server.on('error', () => {});
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
