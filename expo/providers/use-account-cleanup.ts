@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { hideToast } from '@/design-system/Toast';
 import { runInBackground } from '@/session/run-in-background';
 import { eraseAccountStorage } from '@/use-cases/account-storage';
 import type { AppRuntime } from '@/use-cases/app-runtime';
@@ -17,6 +18,8 @@ export function useAccountCleanup(runtime: AppRuntime): void {
 
   useEffect(() => {
     if (accountId === null) {
+      // An Undo would otherwise write to the database of the session that has ended.
+      hideToast();
       runInBackground(clearSnapshot, runtime);
     }
   }, [accountId, runtime]);

@@ -128,6 +128,17 @@ describe('the erasure', () => {
     expect(await summarizeStorage(services)).toEqual(ERASED_STORAGE);
   });
 
+  it('hides an Undo that would write to the erased database', async () => {
+    await renderPopulatedPhone('/');
+    await pressControl('+250 ml of water');
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    mockServer.use(http.all(`${API_URL}/*`, () => createErrorResponse(401, 'account_deleted')));
+
+    await setAppState('active');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
   it('resumes after the app was terminated in the middle of it', async () => {
     const services = await renderPopulatedPhone('/delete-account');
     const neverSettles = new Promise(() => {});
