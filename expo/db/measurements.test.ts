@@ -2,7 +2,7 @@ import { createEmptyMeasurement } from '@miska/core/measurements/measurement';
 import { buildProfile } from '@test/fixtures/builders';
 import { createPhoneDatabase } from '@test/fixtures/phone-database';
 
-import { createMeasurement, listRecentMeasurements } from './measurements';
+import { createMeasurement, listRecentMeasurements, updateMeasurement } from './measurements';
 import { createProfile } from './profiles';
 
 let database;
@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 function seedWeight(date, weightKg) {
-  createMeasurement(database, { ...createEmptyMeasurement(date), profileId, weightKg });
+  return createMeasurement(database, { ...createEmptyMeasurement(date), profileId, weightKg });
 }
 
 describe('listRecentMeasurements', () => {
@@ -37,5 +37,17 @@ describe('listRecentMeasurements', () => {
     const measurements = listRecentMeasurements(database, profileId, 2);
 
     expect(measurements).toMatchObject([{ weightKg: 72 }, { weightKg: 71 }]);
+  });
+});
+
+describe('updateMeasurement', () => {
+  it('writes nothing if no field changed', () => {
+    const measurement = seedWeight('2027-01-01', 71);
+    const listener = jest.fn();
+    database.subscribe(listener);
+
+    updateMeasurement(database, { measurement, changedFields: {} });
+
+    expect(listener).not.toHaveBeenCalled();
   });
 });

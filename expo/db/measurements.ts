@@ -69,6 +69,22 @@ export function createMeasurement(
   return measurement;
 }
 
+export interface MeasurementEdit {
+  /** The stored version. */
+  measurement: Measurement;
+  changedFields: Partial<MeasurementData>;
+}
+
+/** Skips an unchanged record, whose new `updatedAt` would win over another phone's unsynced edit. */
+export function updateMeasurement(
+  database: Database,
+  { measurement, changedFields }: MeasurementEdit,
+): void {
+  if (Object.keys(changedFields).length > 0) {
+    saveMeasurement(database, { ...measurement, ...changedFields });
+  }
+}
+
 /** Passing the same measurement to `saveMeasurement` undoes the deletion. */
 export function deleteMeasurement(database: Database, { id, profileId }: Measurement): void {
   saveRecord(database, { type: 'measurement', id, profileId, data: null });

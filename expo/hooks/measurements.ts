@@ -8,7 +8,9 @@ import {
   findMeasurement,
   listRecentMeasurements,
   listRecentWeighIns,
+  type MeasurementEdit,
   saveMeasurement,
+  updateMeasurement,
 } from '@/db/measurements';
 import { useFormatter } from '@/providers/contexts';
 
@@ -41,8 +43,8 @@ export function useCreateMeasurement(): UseMutationResult<
   return useDatabaseMutation(createMeasurement);
 }
 
-export function useUpdateMeasurement(): UseMutationResult<void, Error, Measurement> {
-  return useDatabaseMutation(saveMeasurement);
+export function useUpdateMeasurement(): UseMutationResult<void, Error, MeasurementEdit> {
+  return useDatabaseMutation(updateMeasurement);
 }
 
 export function useDeleteMeasurement(): UseMutationResult<void, Error, Measurement> {

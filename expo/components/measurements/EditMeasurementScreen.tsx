@@ -26,7 +26,7 @@ function StoredMeasurementEditor({ measurement }: { measurement: Measurement }):
       initialData={initialData}
       isSaved={update.isSuccess}
       onSave={(data) =>
-        updateMeasurement({ ...measurement, ...pickChangedFields(initialData, data) })
+        updateMeasurement({ measurement, changedFields: pickChangedFields(initialData, data) })
       }
     >
       <Button
