@@ -107,7 +107,7 @@ describe('rows', () => {
     ['Wellness disclaimer', /not a medical device/],
     ['Privacy', /never sells your personal or health data/],
     ['Terms', /^Estimates can be wrong/],
-    [/^About, Version \d+\.\d+\.\d+$/, /Mifflin-St Jeor/],
+    [/^About, Version \d+\.\d+\.\d+$/, /Mifflin–St Jeor/],
   ])('opens the page behind "%s"', async (rowName, expectedText) => {
     await renderSettings();
 
