@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from './Layout';
 import { Text } from './Text';
+import { hideToast } from './Toast';
 import { FLOATING_SHADOW, radii, spacing } from './tokens';
 import { useAndroidBack } from './use-android-back';
 import { useColors } from './use-colors';
@@ -36,6 +37,7 @@ function PresentedSheet({ title, onDismiss, children }: Omit<SheetProps, 'isVisi
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideToast();
     modalRef.current?.present();
   }, []);
 

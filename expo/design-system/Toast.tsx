@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import Toast from 'react-native-toast-message';
 
-import { Row } from './Layout';
 import { Text } from './Text';
-import { FLOATING_SHADOW, radii, spacing, TOUCH_TARGET_SIZE } from './tokens';
+import { durationsMs, FLOATING_SHADOW, radii, spacing, TOUCH_TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
 import { useColors } from './use-colors';
+import { useHasLargeFont } from './use-has-large-font';
 
 const VISIBILITY_MS = 6000;
 
-/** Clears the tab bar with its floating button, and a screen's footer. */
-const BOTTOM_OFFSET = 136;
-
-interface ToastProps {
+export interface ToastProps {
   text: string;
   action?: { label: string; onPress: () => void };
 }
@@ -29,8 +26,9 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-function ToastView({ text, action }: ToastProps): ReactNode {
+export function ToastView({ text, action }: ToastProps): ReactNode {
   const colors = useColors();
+  const hasLargeFont = useHasLargeFont();
 
   function handleAction(): void {
     hideToast();
@@ -38,35 +36,21 @@ function ToastView({ text, action }: ToastProps): ReactNode {
   }
 
   return (
-    <Row justify="space-between" style={[styles.toast, { backgroundColor: colors.text }]}>
-      <Text variant="detail" color="page" style={styles.cell}>
+    <Animated.View
+      entering={FadeIn.duration(durationsMs.short)}
+      style={[styles.toast, !hasLargeFont && styles.row, { backgroundColor: colors.text }]}
+    >
+      <Text variant="detail" color="page" style={styles.text}>
         {text}
       </Text>
       {action && (
-        <Touchable aria-label={action.label} onPress={handleAction} style={styles.cell}>
-          <Text variant="label" color="actionSurface">
+        <Touchable aria-label={action.label} onPress={handleAction} style={styles.action}>
+          <Text variant="label" color="actionSurface" align="right">
             {action.label}
           </Text>
         </Touchable>
       )}
-    </Row>
-  );
-}
-
-const TOAST_CONFIG: ToastConfig = {
-  // A hidden toast stays mounted off screen, where a screen reader could still reach its action.
-  message: ({ isVisible, props }) => isVisible && <ToastView {...(props as ToastProps)} />,
-};
-
-export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      keyboardOffset={BOTTOM_OFFSET}
-    />
+    </Animated.View>
   );
 }
 
@@ -78,5 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     boxShadow: FLOATING_SHADOW,
   },
-  cell: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  text: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

@@ -7,7 +7,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ToastHost } from '@/design-system/Toast';
+import { ToastHost } from '@/design-system/ToastHost';
 import { useColors } from '@/design-system/use-colors';
 
 /** Hosts what every screen shares: theme, gestures, keyboard, sheets and toasts. */
@@ -31,8 +31,9 @@ export function AppShell({ children }: PropsWithChildren): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-          <ToastHost />
+          <ToastHost>
+            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          </ToastHost>
           <StatusBar style="auto" />
         </ThemeProvider>
       </KeyboardProvider>

@@ -5,13 +5,14 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Soup from 'lucide-react-native/icons/soup';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hideToast } from '@/design-system/Toast';
 import { typography } from '@/design-system/tokens';
 import { useColors } from '@/design-system/use-colors';
 import { useDrafts } from '@/hooks/meals';
 import { useActiveProfile } from '@/providers/contexts';
-import { useTranslation } from 'react-i18next';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -35,10 +36,13 @@ export function TabNavigator(): ReactNode {
 
   return (
     <Tabs
+      screenListeners={{ tabPress: hideToast }}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        // Five enlarged labels do not fit the bar.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...typography.micro, fontFamily: 'System' },
         tabBarBadgeStyle: { color: colors.card },
       }}
