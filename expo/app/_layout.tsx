@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { AppShell } from '@/components/layout/AppShell';
@@ -6,6 +7,9 @@ import { useAuth } from '@/hooks/auth';
 import { usePreference } from '@/hooks/preferences';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/layout/ErrorScreen';
+
+// The splash screen stays while the database opens. The first `ScreenFrame` hides it.
+void preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
   const isSignedIn = useAuth().accountId !== null;

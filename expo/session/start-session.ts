@@ -9,11 +9,13 @@ import { refreshHealthDays } from '@/use-cases/fetch-health-days';
 import type { Session } from '@/use-cases/open-session';
 import { publishSnapshot } from '@/use-cases/publish-snapshot';
 import { receiveWatchMessages } from '@/use-cases/receive-watch-messages';
+import { recoverPendingPhoto } from '@/use-cases/recover-pending-photo';
 
 import { subscribeToChanges } from './change-subscription';
 import { startMidnightTimer } from './midnight-timer';
 import { subscribeToPreferences } from './preferences-subscription';
 import { runInBackground } from './run-in-background';
+import { subscribeToWidgetLink } from './widget-link-subscription';
 
 function updateTimeZone({ database }: Session): void {
   const timeZone = getDeviceTimeZone();
@@ -25,6 +27,7 @@ function updateTimeZone({ database }: Session): void {
 function handleForeground(session: Session): void {
   runInBackground(updateTimeZone, session);
   runInBackground(receiveWatchMessages, session);
+  runInBackground(recoverPendingPhoto, session);
   runInBackground(publishSnapshot, session);
   runInBackground(deleteExpiredFiles, session);
   runInBackground(disconnectDeletedHealthProfile, session);
@@ -73,6 +76,7 @@ export function startSession(session: Session, queryClient: QueryClient): () => 
     subscribeToReconnect(session),
     subscribeToNewDay(session),
     subscribeToWatchInbox(session),
+    subscribeToWidgetLink(session),
   ];
   handleForeground(session);
   return () => cleanupFunctions.forEach((cleanUp) => cleanUp());

@@ -4,6 +4,8 @@ import { backend, createErrorResponse } from '@test/app/mock-backend';
 import { fillField, pressControl, restartApp } from '@test/app/render-app';
 import { FAKE_FILE_BASE64 } from '@test/fakes/file-storage.fake';
 
+import { listDrafts } from '@/db/meals';
+
 function getShownPhotoUri() {
   return screen.getByLabelText('Meal photo').props.source[0].uri;
 }
@@ -72,15 +74,14 @@ it('explains a photo that cannot be read', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/^We couldn’t get that photo/);
 });
 
-it('shows a photo that was taken after Android had terminated the app', async () => {
-  const { services } = await openLogMeal();
-  await pressControl('Photo', 'radio');
+it('stores a photo that was taken after Android had terminated the app as a draft', async () => {
+  const { services, database } = await openLogMeal();
   services.photoPicker.addPendingPhoto();
 
   await restartApp(services);
-  await pressControl('Log meal');
 
-  expect(getShownPhotoUri()).toBe('file:///cache/photo-1.jpg');
+  expect(screen.getByText('1 meal to review')).toBeOnTheScreen();
+  expect(listDrafts(database)).toMatchObject([{ source: 'photo', photoUri: expect.any(String) }]);
 });
 
 describe('cropping', () => {

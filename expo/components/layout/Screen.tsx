@@ -1,4 +1,5 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -20,6 +21,12 @@ interface ScreenFrameProps {
 export function ScreenFrame({ header, children }: ScreenFrameProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+
+  // A deep link can make any screen the first one.
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
   return (
     <Column flex={1} style={{ backgroundColor: colors.page, paddingTop: insets.top }}>
       {header}

@@ -6,13 +6,15 @@ import { ConsentSheet } from '@/components/ai/ConsentSheet';
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { MealTypeChips } from '@/components/meals/MealTypeChips';
+import { MealTypePicker } from '@/components/meals/MealTypePicker';
 import { useVoiceCapture } from '@/components/voice/use-voice-capture';
 import { Column } from '@/design-system/Layout';
 import { SegmentedControl } from '@/design-system/SegmentedControl';
+import { useHasLargeFont } from '@/design-system/use-has-large-font';
 import { useCalendar } from '@/hooks/calendar';
 import { usePreference, useSetPreferences } from '@/hooks/preferences';
 import { useActiveProfile, useFormatter } from '@/providers/contexts';
+import { runInBackground } from '@/session/run-in-background';
 
 import { AttachedRecording } from './AttachedRecording';
 import { LogMealFooter } from './LogMealFooter';
@@ -21,6 +23,7 @@ import { TextTab } from './TextTab';
 import { useInputDraft } from './use-input-draft';
 import { type LogMealTab, useMealInput } from './use-meal-input';
 import { useMealSubmission } from './use-meal-submission';
+import { useOnBackground } from './use-on-background';
 import { VoiceTab } from './VoiceTab';
 
 const TABS: LogMealTab[] = ['photo', 'text', 'voice'];
@@ -32,12 +35,19 @@ export function LogMealScreen(): ReactNode {
   const { selectedDate, today } = useCalendar();
   const tab = usePreference('lastLogMealTab');
   const setPreferences = useSetPreferences();
+  const hasLargeFont = useHasLargeFont();
 
   const input = useMealInput(tab);
   const capture = useVoiceCapture(input);
   const { storeDraft, discardStoredDraft, hasUnstoredInput } = useInputDraft(input);
   const submission = useMealSubmission(input, storeDraft);
   const [isSuggestionLogged, setIsSuggestionLogged] = useState(false);
+
+  useOnBackground(() => {
+    if (hasUnstoredInput && !submission.isBusy && !isSuggestionLogged) {
+      runInBackground(storeDraft);
+    }
+  });
 
   function selectTab(lastLogMealTab: LogMealTab): void {
     capture.stopCapture();
@@ -49,6 +59,14 @@ export function LogMealScreen(): ReactNode {
     setIsSuggestionLogged(true);
   }
 
+  const footer = (
+    <LogMealFooter
+      submission={submission}
+      isInputEmpty={input.isEmpty}
+      isCapturingVoice={capture.isCapturing}
+    />
+  );
+
   return (
     <Screen
       header={
@@ -57,13 +75,8 @@ export function LogMealScreen(): ReactNode {
           subtitle={`${profile.name} · ${formatDay(selectedDate, today)}`}
         />
       }
-      footer={
-        <LogMealFooter
-          submission={submission}
-          isInputEmpty={input.isEmpty}
-          isCapturingVoice={capture.isCapturing}
-        />
-      }
+      // At a large font size, a pinned footer and the keyboard would cover the field.
+      footer={!hasLargeFont && footer}
     >
       <Column
         gap="lg"
@@ -80,8 +93,9 @@ export function LogMealScreen(): ReactNode {
         {tab === 'text' && <TextTab input={input} onSuggestionLogged={handleSuggestionLogged} />}
         {tab === 'voice' && <VoiceTab input={input} capture={capture} />}
         <AttachedRecording input={input} />
-        <MealTypeChips value={input.type} onChange={input.setType} />
+        <MealTypePicker value={input.type} onChange={input.setType} />
       </Column>
+      {hasLargeFont && footer}
       <ConsentSheet {...submission.consentSheetProps} />
       <UnsavedChangesGuard
         hasChanges={(hasUnstoredInput || capture.isCapturing) && !submission.isBusy}

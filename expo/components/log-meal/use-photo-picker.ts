@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useRuntime } from '@/providers/contexts';
 import type { Photo, PhotoSource } from '@/services/photos/photo-picker';
@@ -11,7 +10,6 @@ export interface PhotoPickerControls {
   hasFailed: boolean;
 }
 
-/** On mount, also delivers a photo that was taken after Android had terminated the app. */
 export function usePhotoPicker(onPhoto: (photo: Photo) => void): PhotoPickerControls {
   const { photoPicker } = useRuntime().services;
 
@@ -24,16 +22,6 @@ export function usePhotoPicker(onPhoto: (photo: Photo) => void): PhotoPickerCont
     },
     meta: { hasOwnErrorHandling: true },
   });
-
-  const { mutate: recoverPendingPhoto } = useMutation({
-    mutationFn: () => photoPicker.recoverPendingPhoto(),
-    onSuccess(photo) {
-      if (photo) {
-        onPhoto(photo);
-      }
-    },
-  });
-  useEffect(() => recoverPendingPhoto(), [recoverPendingPhoto]);
 
   return {
     pickPhoto: mutate,

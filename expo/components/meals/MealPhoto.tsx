@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import type { ImageStyle } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import type { ImageStyle } from 'react-native';
 
 import { useRuntime } from '@/providers/contexts';
 

@@ -17,7 +17,7 @@ import { spacing } from '@/design-system/tokens';
 import { useCalendar } from '@/hooks/calendar';
 import { useFormatter } from '@/providers/contexts';
 
-import { MealTypeChips } from './MealTypeChips';
+import { MealTypePicker } from './MealTypePicker';
 
 interface MealTimeSectionProps {
   type: MealType;
@@ -47,7 +47,7 @@ export function MealTimeSection({
   return (
     <ListSection title={t('mealDetail.when')}>
       <View style={styles.types}>
-        <MealTypeChips value={type} onChange={onTypeChange} />
+        <MealTypePicker value={type} onChange={onTypeChange} />
       </View>
       <DateTimeRow
         mode="date"
@@ -71,5 +71,5 @@ export function MealTimeSection({
 }
 
 const styles = StyleSheet.create({
-  types: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  types: { padding: spacing.sm },
 });

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `onBackground` when the app leaves the screen, after which the system can terminate it. */
+export function useOnBackground(onBackground: () => void): void {
+  const handleBackground = useEffectEvent(onBackground);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') {
+        handleBackground();
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+}
