@@ -32,7 +32,11 @@ export function Dialog({ title, text, onDismiss, children }: DialogProps): React
         style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Card gap="lg" onAccessibilityEscape={onDismiss} style={styles.card}>
+          <Card
+            gap="lg"
+            onAccessibilityEscape={onDismiss}
+            style={[styles.card, { marginBottom: insets.bottom }]}
+          >
             <Text variant="heading" role="heading">
               {title}
             </Text>

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { useColors } from './use-colors';
+
+/** Points of window width that a label needs for each character, with all padding included. */
+const WIDTH_PER_CHARACTER = 13;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -14,6 +17,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Segments are equal if the longest label allows. Otherwise they follow their labels and wrap. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -21,6 +25,12 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const maxLabelLength = Math.max(...options.map((option) => option.label.length));
+  const hasEqualWidths = maxLabelLength * WIDTH_PER_CHARACTER * fontScale <= width / options.length;
+  // The shares add up to under 100%, so that a rounding error cannot wrap the last segment.
+  const minWidth = `${99.9 / options.length}%` as const;
+
   return (
     <Row
       role="radiogroup"
@@ -38,7 +48,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasEqualWidths && { minWidth }]}
           >
             <Column
               justify="center"
@@ -58,5 +68,10 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { borderRadius: radii.button },
   target: { flexGrow: 1, flexShrink: 1, padding: spacing.xs },
-  segment: { flexGrow: 1, padding: spacing.sm, borderRadius: radii.input },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+  },
 });

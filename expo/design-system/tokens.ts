@@ -14,6 +14,9 @@ export const TOUCH_TARGET_SIZE = 48;
 /** For text inside a shape of fixed size, such as a ring or an avatar. */
 export const FIXED_SHAPE_MAX_FONT_SCALE = 1.2;
 
+/** For a screen's title, whose longest word has to fit a 320-point screen. */
+export const TITLE_MAX_FONT_SCALE = 1.4;
+
 /** Only floating elements cast a shadow. */
 export const FLOATING_SHADOW = '0 6px 20px rgba(28, 28, 26, 0.2)';
 

@@ -1,19 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { backend } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
 import { advanceTime, pressControl, renderApp, setAppState } from '@test/app/render-app';
-import {
-  buildFoodItem,
-  buildGoal,
-  buildMeal,
-  buildMealTime,
-  buildProfile,
-  TODAY,
-} from '@test/fixtures/builders';
+import { addSecondProfile } from '@test/app/second-profile';
+import { buildFoodItem, buildGoal, buildMeal, buildMealTime, TODAY } from '@test/fixtures/builders';
+import { Linking, ScrollView } from 'react-native';
 
 import { saveGoal } from '@/db/goals';
 import { createMeal } from '@/db/meals';
-import { createProfile } from '@/db/profiles';
 
 async function renderWithMeal(mealOverrides, phoneOptions) {
   const phone = await createSignedInPhone(phoneOptions);
@@ -73,7 +67,7 @@ it('compares a past day with the goal that held on it', async () => {
 it('shows no meal of another profile', async () => {
   const { services, database, profile } = await createSignedInPhone();
   createMeal(database, buildMeal(profile.id));
-  createProfile(database, buildProfile({ name: 'Dad' }));
+  addSecondProfile(database);
   await renderApp(services);
 
   await pressControl('Dad', 'radio');
@@ -88,6 +82,58 @@ it('renders from a cold start with no connection', async () => {
   await renderWithMeal();
 
   expect(screen.getByLabelText(/^Eaten 155 kcal/)).toBeOnTheScreen();
+});
+
+it('marks the avatar of another profile that has a draft', async () => {
+  const { services, database } = await createSignedInPhone();
+  createMeal(database, buildMeal(addSecondProfile(database).id, { status: 'pendingReview' }));
+
+  await renderApp(services);
+
+  expect(screen.getByRole('radio', { name: 'Dad' })).toHaveAccessibilityValue({
+    text: '1 meal to review',
+  });
+});
+
+it('returns to today on a widget tap', async () => {
+  const addEventListener = jest.spyOn(Linking, 'addEventListener').mockClear();
+  await renderWithMeal();
+  await pressControl(/^Monday/, 'radio');
+  const [, handleUrl] = addEventListener.mock.lastCall;
+
+  act(() => handleUrl({ url: 'miska:///' }));
+
+  expect(screen.getByRole('radio', { name: /^Thursday/ })).toBeChecked();
+});
+
+it('scrolls to the top when a day is selected', async () => {
+  await renderWithMeal();
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await pressControl(/^Monday/, 'radio');
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+});
+
+describe('with three drafts', () => {
+  beforeEach(async () => {
+    const { services, database, profile } = await createSignedInPhone();
+    for (const time of ['06:00', '07:00', '08:00']) {
+      const mealTime = buildMealTime(`${TODAY}T${time}`);
+      createMeal(database, buildMeal(profile.id, { ...mealTime, status: 'pendingReview' }));
+    }
+    await renderApp(services);
+  });
+
+  it('lists only the newest', () => {
+    expect(screen.getByText(/^Today · /)).toHaveTextContent('Today · 08:00');
+  });
+
+  it('lists every draft after Show all', async () => {
+    await pressControl('Show all');
+
+    expect(screen.getAllByText(/^Today · /)).toHaveLength(3);
+  });
 });
 
 describe('after midnight', () => {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column } from '@/design-system/Layout';
 import { Logo } from '@/design-system/Logo';
 import { Text } from '@/design-system/Text';
-import { spacing } from '@/design-system/tokens';
+import { spacing, TITLE_MAX_FONT_SCALE } from '@/design-system/tokens';
 
 interface IntroductionProps {
   title: string;
@@ -21,7 +21,12 @@ export function Introduction({ title, text, hasLogo }: IntroductionProps): React
           <Logo size={88} />
         </View>
       )}
-      <Text variant="title" align="center" role="heading">
+      <Text
+        variant="title"
+        align="center"
+        role="heading"
+        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+      >
         {title}
       </Text>
       <Text color="textSecondary" align="center">

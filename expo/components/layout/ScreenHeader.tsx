@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/design-system/IconButton';
 import { Column, Row } from '@/design-system/Layout';
 import { Text } from '@/design-system/Text';
-import { spacing, TOUCH_TARGET_SIZE } from '@/design-system/tokens';
+import { spacing, TITLE_MAX_FONT_SCALE, TOUCH_TARGET_SIZE } from '@/design-system/tokens';
 
 interface ScreenHeaderProps {
   title: string;
@@ -44,11 +44,21 @@ export function ScreenHeader({
         onPress={onBack}
       />
       <Column flex={1}>
-        <Text variant="subheading" align="center" role="heading">
+        <Text
+          variant="subheading"
+          align="center"
+          role="heading"
+          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DisclaimerDetails } from '@/components/legal/DisclaimerDetails';
 import { CheckboxRow } from '@/design-system/CheckboxRow';
-import { ListSection } from '@/design-system/ListSection';
 import { usePreference, useSetPreferences } from '@/hooks/preferences';
 
 import { StepLayout } from './StepLayout';
@@ -18,12 +17,7 @@ export function DisclaimerStep(): ReactNode {
       stepNumber={2}
       title={t('onboarding.disclaimer.title')}
       text={t('onboarding.disclaimer.text')}
-      canContinue={isAccepted}
-      onContinue={() => setPreferences({ onboardingStep: 'consent' })}
-      onBack={() => setPreferences({ onboardingStep: 'welcome' })}
-    >
-      <DisclaimerDetails />
-      <ListSection>
+      requiredControl={
         <CheckboxRow
           title={t('onboarding.disclaimer.accept')}
           isChecked={isAccepted}
@@ -31,7 +25,12 @@ export function DisclaimerStep(): ReactNode {
             setPreferences({ disclaimerAcceptedAt: isChecked ? new Date().toISOString() : null })
           }
         />
-      </ListSection>
+      }
+      canContinue={isAccepted}
+      onContinue={() => setPreferences({ onboardingStep: 'consent' })}
+      onBack={() => setPreferences({ onboardingStep: 'welcome' })}
+    >
+      <DisclaimerDetails />
     </StepLayout>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Introduction } from '@/components/layout/Introduction';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { useAndroidBack } from '@/design-system/use-android-back';
 import { Button } from '@/design-system/Button';
+import { useAndroidBack } from '@/design-system/use-android-back';
 
 const STEP_COUNT = 3;
 
@@ -13,6 +13,8 @@ interface StepLayoutProps {
   stepNumber: number;
   title: string;
   text: string;
+  /** Pinned above Continue, so that what enables the button is always in view. */
+  requiredControl?: ReactNode;
   canContinue?: boolean;
   onContinue: () => void;
   onBack?: () => void;
@@ -23,6 +25,7 @@ export function StepLayout({
   stepNumber,
   title,
   text,
+  requiredControl,
   canContinue = true,
   onContinue,
   onBack,
@@ -41,7 +44,10 @@ export function StepLayout({
         )
       }
       footer={
-        <Button label={t('common.continue')} isDisabled={!canContinue} onPress={onContinue} />
+        <>
+          {requiredControl}
+          <Button label={t('common.continue')} isDisabled={!canContinue} onPress={onContinue} />
+        </>
       }
     >
       <Introduction hasLogo={!onBack} title={title} text={text} />

@@ -55,7 +55,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={submitForm}
+        onSubmitEditing={isPending ? undefined : submitForm}
       />
       <Button
         label={t('signIn.resendCode')}

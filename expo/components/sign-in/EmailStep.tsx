@@ -48,7 +48,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={isPending ? undefined : submitForm}
       />
       <Button label={t('signIn.sendCode')} isLoading={isPending} onPress={submitForm} />
       <AppleOption />

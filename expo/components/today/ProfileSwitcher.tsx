@@ -3,32 +3,49 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/design-system/Avatar';
 import { IconButton } from '@/design-system/IconButton';
 import { Row } from '@/design-system/Layout';
 import { Text } from '@/design-system/Text';
-import { spacing } from '@/design-system/tokens';
+import { radii, spacing, TITLE_MAX_FONT_SCALE } from '@/design-system/tokens';
 import { Touchable } from '@/design-system/Touchable';
+import { useColors } from '@/design-system/use-colors';
+import { useDrafts } from '@/hooks/meals';
 import { useSetPreferences } from '@/hooks/preferences';
 import { useProfiles } from '@/hooks/profiles';
 import { useActiveProfile } from '@/providers/contexts';
 
 function ProfileOption({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
   const isActive = useActiveProfile().id === profile.id;
   const setPreferences = useSetPreferences();
+  const draftCount = useDrafts(profile.id).length;
+  // The active profile's drafts are in the list and in the tab's badge.
+  const hasBadge = !isActive && draftCount > 0;
+
   return (
     <Touchable
       role="radio"
       aria-label={profile.name}
       aria-checked={isActive}
+      aria-valuetext={hasBadge ? t('today.draftCount', { count: draftCount }) : undefined}
       onPress={() => setPreferences({ activeProfileId: profile.id })}
       style={styles.option}
     >
       <Avatar name={profile.name} color={profile.color} isSelected={isActive} />
+      {hasBadge && (
+        <View style={[styles.badge, { backgroundColor: colors.ai, borderColor: colors.page }]} />
+      )}
       {isActive && (
-        <Text variant="subheading" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+          style={styles.name}
+        >
           {profile.name}
         </Text>
       )}
@@ -62,5 +79,14 @@ const styles = StyleSheet.create({
   bar: { paddingTop: spacing.sm, paddingRight: spacing.sm },
   options: { paddingLeft: spacing.md },
   option: { flexDirection: 'row', alignItems: 'center' },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    right: 4,
+    width: 16,
+    height: 16,
+    borderWidth: 2,
+    borderRadius: radii.full,
+  },
   name: { maxWidth: 140, marginLeft: spacing.sm, marginRight: spacing.md },
 });

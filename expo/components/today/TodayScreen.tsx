@@ -1,8 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { FrequentMealChips } from '@/components/frequent-meals/FrequentMealChips';
 import { HealthCard } from '@/components/health/HealthCard';
@@ -10,31 +8,34 @@ import { Screen } from '@/components/layout/Screen';
 import { MacroBars } from '@/components/meals/MacroBars';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { WaterCard } from '@/components/water/WaterCard';
-import { Button } from '@/design-system/Button';
 import { Column } from '@/design-system/Layout';
-import { FLOATING_SHADOW, radii, spacing } from '@/design-system/tokens';
 import { useCalendar } from '@/hooks/calendar';
 import { useDailySummary } from '@/hooks/daily-summaries';
-import { useActiveProfile } from '@/providers/contexts';
+import { useActiveProfile, useSession } from '@/providers/contexts';
 
 import { CalorieRing } from './CalorieRing';
 import { DayHeading } from './DayHeading';
 import { DraftList } from './DraftList';
+import { LOG_MEAL_BUTTON_HEIGHT, LogMealButton } from './LogMealButton';
 import { MealsByType } from './MealsByType';
 import { ProfileSwitcher } from './ProfileSwitcher';
 import { WeekStrip } from './WeekStrip';
 
-const FLOATING_BUTTON_HEIGHT = 56;
-
 export function TodayScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { calendarStore } = useSession();
   const profile = useActiveProfile();
   const { selectedDate } = useCalendar();
   const summary = useDailySummary(profile.id, selectedDate);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The store also reports a selection of the same day, as when Progress or a widget opens today.
+  useEffect(() => {
+    return calendarStore.subscribe(() => scrollRef.current?.scrollTo({ y: 0, animated: false }));
+  }, [calendarStore]);
 
   return (
     <Column flex={1}>
-      <Screen header={<ProfileSwitcher />}>
+      <Screen header={<ProfileSwitcher />} scrollRef={scrollRef}>
         <Column>
           <DayHeading />
           <WeekStrip />
@@ -49,25 +50,11 @@ export function TodayScreen(): ReactNode {
         <MealsByType />
         <View style={styles.floatingButtonSpace} />
       </Screen>
-      <Button
-        label={t('today.logMeal')}
-        icon={Plus}
-        onPress={() => router.navigate('/log-meal')}
-        style={styles.floatingButton}
-      />
+      <LogMealButton />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  floatingButton: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.lg,
-    minHeight: FLOATING_BUTTON_HEIGHT,
-    paddingHorizontal: spacing.xl,
-    borderRadius: radii.full,
-    boxShadow: FLOATING_SHADOW,
-  },
-  floatingButtonSpace: { height: FLOATING_BUTTON_HEIGHT },
+  floatingButtonSpace: { height: LOG_MEAL_BUTTON_HEIGHT },
 });

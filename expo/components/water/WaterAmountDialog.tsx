@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { FormField } from '@/components/form/FormField';
 import { createQuantityFieldSchema } from '@/components/form/number-field-schema';
+import { useDoubleTapGuard } from '@/components/form/use-double-tap-guard';
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
 import { useFormatter } from '@/providers/contexts';
 
@@ -15,7 +16,7 @@ import { useLogWater } from './use-log-water';
 export function WaterAmountDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const unit = useFormatter().getDisplayUnit('volume');
-  const logWater = useLogWater();
+  const logWater = useDoubleTapGuard(useLogWater());
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ ml: createQuantityFieldSchema(t, WATER_RANGE_ML, unit) })),
     defaultValues: { ml: '' },

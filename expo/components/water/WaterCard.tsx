@@ -19,6 +19,8 @@ import { useFormatter } from '@/providers/contexts';
 import { useLogWater } from './use-log-water';
 import { WaterAmountDialog } from './WaterAmountDialog';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface WaterCardProps {
   waterMl: number;
   targetMl: number;
@@ -46,7 +48,7 @@ export function WaterCard({ waterMl, targetMl }: WaterCardProps): ReactNode {
         <Text variant="metric">
           {formatQuantityValue(waterMl, 'volume')}{' '}
           <Text variant="detail" color="textSecondary">
-            {suffix}
+            {suffix.replaceAll(' ', NO_BREAK_SPACE)}
           </Text>
         </Text>
       </Row>
