@@ -13,6 +13,7 @@ import { useIsCompact } from './use-is-compact';
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   titleColor?: ColorName;
+  maxTitleLineCount?: number;
   subtitle?: string;
   value?: string;
   leading?: ReactNode;
@@ -23,6 +24,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
 export function ListRow({
   title,
   titleColor,
+  maxTitleLineCount,
   subtitle,
   value,
   leading,
@@ -39,7 +41,9 @@ export function ListRow({
     <>
       {leading}
       <Column flex={1}>
-        <Text color={titleColor}>{title}</Text>
+        <Text color={titleColor} numberOfLines={maxTitleLineCount}>
+          {title}
+        </Text>
         {subtitle !== undefined && (
           <Text variant="caption" color="textSecondary">
             {subtitle}

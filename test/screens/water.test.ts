@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { backend } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
-import { fillField, pressControl, renderApp } from '@test/app/render-app';
+import { fillField, flushPendingWork, pressControl, renderApp } from '@test/app/render-app';
 
 async function renderToday(phoneOptions) {
   const { services } = await createSignedInPhone(phoneOptions);
@@ -49,6 +49,19 @@ it('reads a custom amount with digit grouping', async () => {
   await addCustomAmount('1 500');
 
   expect(screen.getByText('1,500 / 2,000 ml')).toBeOnTheScreen();
+});
+
+it('adds a custom amount once on a double tap', async () => {
+  await renderToday();
+  await pressControl('Add another amount of water');
+  await fillField('Amount', '300');
+  const button = screen.getByRole('button', { name: 'Add' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushPendingWork();
+
+  expect(screen.getByText('300 / 2,000 ml')).toBeOnTheScreen();
 });
 
 it('names an ambiguous custom amount', async () => {

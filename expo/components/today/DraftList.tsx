@@ -27,6 +27,7 @@ function DraftRow({ draft }: { draft: Meal }): ReactNode {
       leading={<MealThumbnail meal={draft} />}
       title={description || t(`meal.sources.${draft.source}`)}
       titleColor="ai"
+      maxTitleLineCount={1}
       subtitle={`${formatDay(draft.localDate, today)} · ${formatTime(getMealTimestamp(draft))}`}
       onPress={() => router.navigate(`/meals/${draft.id}/edit`)}
     />
