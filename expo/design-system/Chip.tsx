@@ -12,7 +12,6 @@ import { useColors } from './use-colors';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  detail?: string;
   icon?: LucideIcon;
   /** Makes the chip one option of a single choice. Omit it for a chip that performs an action. */
   isSelected?: boolean;
@@ -22,7 +21,6 @@ interface ChipProps {
 export function Chip({
   label,
   onPress,
-  detail,
   icon,
   isSelected,
   accessibilityLabel = label,
@@ -44,11 +42,6 @@ export function Chip({
         <Text variant="label" color={isSelected ? 'action' : 'text'}>
           {label}
         </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        )}
       </Row>
     </Touchable>
   );
