@@ -63,10 +63,10 @@ describe('listFrequentMeals', () => {
     expect(rankForLunch(meals)).toHaveLength(1);
   });
 
-  it('keeps calorie-only entries with different kcal apart', () => {
+  it('distinguishes unnamed items by kcal', () => {
     const meals = [400, 600, 600].map((kcal) =>
       buildMeal('Lunch', {
-        items: [buildItem('Lunch', { kcal, proteinG: 0, carbsG: 0, fatG: 0 })],
+        items: [buildItem('Lunch', { kcal, defaultedFields: ['name'] })],
       }),
     );
 

@@ -1,8 +1,6 @@
 import { splitWords } from '../input/words';
-import type { FoodItem } from './food-item';
-import type { Meal } from './meal';
+import { isFieldDefaulted, type Meal, type MealItem } from './meal';
 import type { MealType } from './meal-type';
-import { MACROS } from './nutrients';
 
 export const FREQUENT_MEAL_DAY_COUNT = 30;
 export const SUGGESTION_DAY_COUNT = 90;
@@ -20,12 +18,11 @@ export interface MealGroup {
   words: Set<string>;
 }
 
-function getItemKey(item: FoodItem): string {
+function getItemKey(item: MealItem): string {
   // A name that is only an emoji has no words.
   const name = splitWords(item.name).join(' ') || item.name;
-  // Calorie-only entries share a default name, such as "Lunch", so only kcal tells them apart.
-  const isCaloriesOnly = MACROS.every((macro) => item[macro] === 0);
-  return isCaloriesOnly ? `${name}:${Math.round(item.kcal)}` : name;
+  // Unnamed items share a default name, such as "Lunch", so only kcal distinguishes them.
+  return isFieldDefaulted(item, 'name') ? `${name}:${Math.round(item.kcal)}` : name;
 }
 
 function listSearchWords({ items, inputText }: Meal): string[] {

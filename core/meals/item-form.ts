@@ -1,7 +1,7 @@
 import { parseNumber } from '../input/number';
 import { cleanText } from '../input/text';
 import { ITEM_RANGES } from './food-item';
-import type { MealItem } from './meal';
+import { type MealItem, OPTIONAL_ITEM_FIELDS, type OptionalItemField } from './meal';
 import { MACROS } from './nutrients';
 
 export const NUTRIENT_FIELDS = ['kcal', ...MACROS] as const;
@@ -17,7 +17,7 @@ export type ItemAmounts = Record<NumberField, number>;
 export type FieldValue = string | number;
 
 /** The amounts that scaling starts from. An empty or invalid nutrient is absent. */
-export type Baseline = Pick<ItemAmounts, 'grams'> & Partial<ItemAmounts>;
+type Baseline = Pick<ItemAmounts, 'grams'> & Partial<ItemAmounts>;
 
 export interface ItemForm extends Record<NumberField, FieldValue> {
   id: string;
@@ -32,25 +32,13 @@ export function createBlankItemForm(id: string): ItemForm {
   return { id, name: '', grams: '', kcal: '', proteinG: '', carbsG: '', fatG: '', baseline: null };
 }
 
-export function createItemForm(item: MealItem): ItemForm {
-  const { id, name, ...baseline } = item;
-  return { ...item, baseline };
-}
-
-/**
- * Reopens a manual item with its defaults as empty fields, so that they neither scale nor cause a
- * hint. A record does not mark its defaults: a macro of 0, and 100 g with no macros, count as such.
- */
-export function createManualItemForm(item: MealItem): ItemForm {
-  const form = createItemForm(item);
-  const defaultedMacros = MACROS.filter((macro) => item[macro] === DEFAULT_AMOUNTS[macro]);
-  for (const macro of defaultedMacros) {
-    form[macro] = '';
+/** A defaulted field is empty again, so that it is no scaling baseline and causes no hint. */
+export function createItemForm({ defaultedFields = [], ...values }: MealItem): ItemForm {
+  const item: ItemForm = { ...values, baseline: null };
+  for (const field of defaultedFields) {
+    item[field] = '';
   }
-  if (item.grams === DEFAULT_AMOUNTS.grams && defaultedMacros.length === MACROS.length) {
-    form.grams = '';
-  }
-  return resetBaseline(form);
+  return resetBaseline(item);
 }
 
 /** Returns `undefined` for text that is empty or invalid. */
@@ -81,6 +69,11 @@ export function resetBaseline(item: ItemForm): ItemForm {
   return { ...item, baseline: grams === undefined ? null : { grams, ...nutrients } };
 }
 
+/** Returns `undefined` if the weight was neither typed nor estimated. */
+export function readKnownGrams(item: ItemForm): number | undefined {
+  return readAmount(item, 'grams') ?? item.baseline?.grams;
+}
+
 /** The weight that the nutrients belong to while the grams field is empty. */
 export function getDefaultGrams(item: ItemForm): number {
   return item.baseline?.grams ?? DEFAULT_AMOUNTS.grams;
@@ -95,10 +88,21 @@ export function isBlankItem(item: ItemForm): boolean {
   return values.every((value) => typeof value === 'string' && cleanText(value) === '');
 }
 
+function listDefaultedFields(item: ItemForm): OptionalItemField[] {
+  const values = {
+    ...readAmounts(item),
+    name: cleanText(item.name) || undefined,
+    grams: readKnownGrams(item),
+  };
+  return OPTIONAL_ITEM_FIELDS.filter((field) => values[field] === undefined);
+}
+
 export function toMealItem(item: ItemForm, defaultName: string): MealItem {
-  return {
+  const mealItem = {
     id: item.id,
     name: cleanText(item.name) || defaultName,
     ...readAmountsWithDefaults(item),
   };
+  const defaultedFields = listDefaultedFields(item);
+  return defaultedFields.length > 0 ? { ...mealItem, defaultedFields } : mealItem;
 }

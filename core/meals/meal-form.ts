@@ -2,15 +2,14 @@ import type { LocalTimestamp } from '../calendar/local-timestamp';
 import { cleanText } from '../input/text';
 import {
   createItemForm,
-  createManualItemForm,
   isBlankItem,
-  type ItemAmounts,
   type ItemForm,
   readAmountsWithDefaults,
   toMealItem,
 } from './item-form';
 import { getMealTimestamp, type Meal, type MealItem, toMealTime } from './meal';
 import type { MealType } from './meal-type';
+import { type Nutrients, sumNutrients } from './nutrients';
 import type { Serving } from './serving';
 
 /** Everything that the meal editor changes. It is stored as JSON with a draft. */
@@ -27,11 +26,13 @@ export interface MealForm {
   type: MealType;
   timestamp: LocalTimestamp;
   inputText: string;
+  /** The draft's recording, until its transcript is appended to `inputText`. */
+  untranscribedRecordingUri: string | null;
 }
 
 export function createMealForm(meal: Meal): MealForm {
   return {
-    items: meal.items.map(meal.aiEstimated ? createItemForm : createManualItemForm),
+    items: meal.items.map(createItemForm),
     portion: 1,
     portionBaseline: null,
     totalGramsText: null,
@@ -39,6 +40,7 @@ export function createMealForm(meal: Meal): MealForm {
     type: meal.type,
     timestamp: getMealTimestamp(meal),
     inputText: meal.inputText ?? '',
+    untranscribedRecordingUri: meal.recordingUri,
   };
 }
 
@@ -50,8 +52,8 @@ export function listFilledItems(form: MealForm): ItemForm[] {
   return form.items.filter((item) => !isBlankItem(item));
 }
 
-export function listItemAmounts(form: MealForm): ItemAmounts[] {
-  return listFilledItems(form).map(readAmountsWithDefaults);
+export function sumFormNutrients(form: MealForm): Nutrients {
+  return sumNutrients(listFilledItems(form).map(readAmountsWithDefaults));
 }
 
 /** Keeps the items that the user has typed, before the estimated ones. */

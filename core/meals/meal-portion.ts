@@ -1,5 +1,5 @@
 import { type NumberErrorCode, type NumberRange, parseNumber } from '../input/number';
-import { isBlankItem, type ItemForm, readAmount } from './item-form';
+import { isBlankItem, type ItemForm, readKnownGrams } from './item-form';
 import { scaleItemForm } from './item-scaling';
 import type { MealForm } from './meal-form';
 
@@ -10,7 +10,7 @@ export const TOTAL_GRAMS_RANGE: NumberRange = { min: 1, max: 20_000 };
 export function sumGrams(items: readonly ItemForm[]): number | null {
   let totalGrams = 0;
   for (const item of items.filter((item) => !isBlankItem(item))) {
-    const grams = readAmount(item, 'grams') ?? item.baseline?.grams;
+    const grams = readKnownGrams(item);
     if (grams === undefined) {
       return null;
     }

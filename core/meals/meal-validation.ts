@@ -1,19 +1,20 @@
 import type { ItemField } from './item-form';
 import { findInvalidField } from './item-validation';
 import { MAX_MEAL_ITEM_COUNT } from './meal';
-import { listFilledItems, listItemAmounts, type MealForm } from './meal-form';
+import { listFilledItems, type MealForm } from './meal-form';
 import { findTotalGramsError } from './meal-portion';
 import { findUnscalableItem } from './serving';
 
 export interface FieldPath {
-  field: ItemField | 'totalGrams';
-  /** Absent for `totalGrams`. */
+  field: ItemField | 'totalGrams' | 'portion';
+  /** Set for an `ItemField`. */
   itemId?: string;
+  /** Set for the `portion` of a serving. */
+  profileId?: string;
 }
 
 export type MealFormError =
-  | { code: 'invalidField'; path: FieldPath }
-  | { code: 'noItems' | 'tooManyItems' | 'invalidServing' };
+  { code: 'invalidField'; path: FieldPath } | { code: 'noItems' | 'tooManyItems' };
 
 /** Returns the first error in the order of the screen. Blank items are ignored. */
 export function findMealFormError(form: MealForm): MealFormError | undefined {
@@ -33,9 +34,12 @@ export function findMealFormError(form: MealForm): MealFormError | undefined {
   if (findTotalGramsError(form)) {
     return { code: 'invalidField', path: { field: 'totalGrams' } };
   }
-  const amounts = listItemAmounts(form);
-  if (form.servings.some(({ portion }) => findUnscalableItem(amounts, portion))) {
-    return { code: 'invalidServing' };
+  const invalidServing = form.servings.find(({ portion }) => findUnscalableItem(items, portion));
+  if (invalidServing) {
+    return {
+      code: 'invalidField',
+      path: { profileId: invalidServing.profileId, field: 'portion' },
+    };
   }
   return undefined;
 }

@@ -10,11 +10,22 @@ import { idSchema } from '../id';
 import { createTextSchema } from '../input/text';
 import { foodItemSchema } from './food-item';
 import { mealTypeSchema } from './meal-type';
+import { MACROS } from './nutrients';
 
 export const MAX_MEAL_TEXT_LENGTH = 500;
 export const MAX_MEAL_ITEM_COUNT = 50;
 
-const mealItemSchema = foodItemSchema.extend({ id: idSchema });
+export const OPTIONAL_ITEM_FIELDS = ['name', 'grams', ...MACROS] as const;
+export type OptionalItemField = (typeof OPTIONAL_ITEM_FIELDS)[number];
+
+const mealItemSchema = foodItemSchema.extend({
+  id: idSchema,
+  /** The fields that the user left empty, so that they hold a default. Absent if there is none. */
+  defaultedFields: z
+    .array(z.enum(OPTIONAL_ITEM_FIELDS))
+    .max(OPTIONAL_ITEM_FIELDS.length)
+    .optional(),
+});
 export type MealItem = z.infer<typeof mealItemSchema>;
 
 /** The fields of a meal that are synced. */
@@ -41,6 +52,10 @@ export interface Meal extends MealData {
   photoUri: string | null;
   /** Relative, like `photoUri`. Only a draft has a recording. */
   recordingUri: string | null;
+}
+
+export function isFieldDefaulted(item: MealItem, field: OptionalItemField): boolean {
+  return item.defaultedFields?.includes(field) ?? false;
 }
 
 export function toMealTime({ at, localDate, utcOffsetMinutes }: LocalTimestamp): MealTime {

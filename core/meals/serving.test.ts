@@ -1,9 +1,22 @@
+import { buildFoodItem } from '@test/fixtures/builders';
 import { describe, expect, it } from 'vitest';
 
-import { restrictServings, toggleServing } from './serving';
+import { restrictServings, scaleMealItem, toggleServing } from './serving';
 
 const MUM = { profileId: 'mum', portion: 1 };
 const CHILD = { profileId: 'child', portion: 0.5 };
+
+describe('scaleMealItem', () => {
+  it('does not scale a defaulted weight', () => {
+    const item = buildFoodItem({ grams: 100, kcal: 600, defaultedFields: ['grams'] });
+
+    expect(scaleMealItem(item, 0.5)).toMatchObject({
+      grams: 100,
+      kcal: 300,
+      defaultedFields: ['grams'],
+    });
+  });
+});
 
 describe('toggleServing', () => {
   it('keeps the last serving', () => {

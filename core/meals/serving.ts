@@ -1,5 +1,7 @@
-import { type ItemAmounts, NUMBER_FIELDS } from './item-form';
-import { isWithinItemRange } from './item-validation';
+import type { ItemForm } from './item-form';
+import { scaleItemForm } from './item-scaling';
+import { findInvalidField } from './item-validation';
+import { isFieldDefaulted, type MealItem } from './meal';
 
 export const SERVING_PORTIONS = [0.5, 0.75, 1, 1.5] as const;
 
@@ -9,10 +11,11 @@ export interface Serving {
   portion: number;
 }
 
-export function scaleAmounts<Item extends ItemAmounts>(item: Item, portion: number): Item {
+/** A defaulted weight is unknown, so it keeps its default. */
+export function scaleMealItem(item: MealItem, portion: number): MealItem {
   return {
     ...item,
-    grams: item.grams * portion,
+    grams: isFieldDefaulted(item, 'grams') ? item.grams : item.grams * portion,
     kcal: item.kcal * portion,
     proteinG: item.proteinG * portion,
     carbsG: item.carbsG * portion,
@@ -20,16 +23,14 @@ export function scaleAmounts<Item extends ItemAmounts>(item: Item, portion: numb
   };
 }
 
-function isWithinLimits(item: ItemAmounts): boolean {
-  return NUMBER_FIELDS.every((field) => isWithinItemRange(field, item[field]));
-}
-
 /** Returns the first item that is valid as listed and invalid at `portion`. */
-export function findUnscalableItem<Item extends ItemAmounts>(
-  items: readonly Item[],
+export function findUnscalableItem(
+  items: readonly ItemForm[],
   portion: number,
-): Item | undefined {
-  return items.find((item) => isWithinLimits(item) && !isWithinLimits(scaleAmounts(item, portion)));
+): ItemForm | undefined {
+  return items.find(
+    (item) => !findInvalidField(item) && findInvalidField(scaleItemForm(item, portion)),
+  );
 }
 
 /** Adds or removes a profile. The last serving stays, and a single one has portion 1. */

@@ -1,6 +1,6 @@
 import type { DateRange } from '@miska/core/calendar/local-date';
 import type { FoodItem } from '@miska/core/meals/food-item';
-import type { Meal, MealData, MealTime } from '@miska/core/meals/meal';
+import type { Meal, MealData, MealItem, MealTime } from '@miska/core/meals/meal';
 import { appendEstimate, type MealForm } from '@miska/core/meals/meal-form';
 import { hasMealInput } from '@miska/core/meals/meal-input';
 import { eq, type SQL } from 'drizzle-orm';
@@ -26,10 +26,11 @@ interface DraftData extends MealData {
   form?: MealForm;
 }
 
-export type MealUpdate = Pick<Meal, 'id'> & Partial<Pick<Meal, 'type' | 'profileId'> & MealTime>;
+export type MealUpdate = Pick<Meal, 'id'> &
+  Partial<Pick<Meal, 'type' | 'profileId' | 'items'> & MealTime>;
 
 export interface NewMeal extends Omit<Meal, 'id' | 'createdAt' | 'items'> {
-  items: FoodItem[];
+  items: Omit<MealItem, 'id'>[];
 }
 
 function assembleMeals(

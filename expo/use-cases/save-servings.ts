@@ -1,5 +1,5 @@
 import type { Meal } from '@miska/core/meals/meal';
-import { scaleAmounts, type Serving } from '@miska/core/meals/serving';
+import { scaleMealItem, type Serving } from '@miska/core/meals/serving';
 
 import { type Database, runTransaction } from '@/db/database';
 import { createMeal, deleteMeal, saveMeal } from '@/db/meals';
@@ -12,7 +12,7 @@ export interface ServingsRequest {
 /** Saves an independent meal for each serving. The first keeps `meal.id`, and all share its photo. */
 export function saveServings(database: Database, { meal, servings }: ServingsRequest): Meal[] {
   function saveServing({ profileId, portion }: Serving, index: number): Meal {
-    const items = meal.items.map((item) => scaleAmounts(item, portion));
+    const items = meal.items.map((item) => scaleMealItem(item, portion));
     const servedMeal: Meal = { ...meal, profileId, items, status: 'saved' };
     if (index > 0) {
       return createMeal(database, servedMeal);

@@ -1,6 +1,7 @@
 import type { Meal } from '@miska/core/meals/meal';
 import { buildFoodItem, buildMeal } from '@test/fixtures/builders';
 import { TOAST } from '@test/fixtures/meal-form';
+import { TextInput, type TextInputProps } from 'react-native';
 
 import { createMeal, listSavedMeals, type NewMeal } from '@/db/meals';
 
@@ -48,4 +49,9 @@ export async function pullMealChange(meal: Meal, changes: Partial<Meal> | null):
   const updatedAt = new Date().toISOString();
   backend.records.push({ type: 'meal', id, profileId, updatedAt, data: changes && data });
   await setAppState('active');
+}
+
+/** Returns the props of the field on which `focus()` was last called. */
+export function getFocusedFieldProps(): TextInputProps | undefined {
+  return jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1)?.props;
 }

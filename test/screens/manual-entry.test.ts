@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { listStoredMeals, renderEditor, storeFile } from '@test/app/meal-editor';
 import { backend } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
 import { fillField, pressControl } from '@test/app/render-app';
+import { router } from 'expo-router';
 
 import { findMeal } from '@/db/meals';
 
@@ -56,6 +57,21 @@ describe('a manual draft', () => {
     expect(screen.getByLabelText('Calories')).toHaveDisplayValue('600');
   });
 
+  it('does not scale from the default weight in a copy of the saved meal', async () => {
+    const draft = await renderEditor(phone, MANUAL_DRAFT);
+    await fillField('Calories', '600');
+    await fillField('Protein', '30');
+    await pressControl('Save');
+    await pressControl('Repeat Lunch, 600 kcal');
+    const copy = listStoredMeals(phone).find(({ id }) => id !== draft.id);
+    act(() => router.push(`/meals/${copy.id}/edit`));
+
+    await userEvent.type(await screen.findByLabelText('Amount'), '350');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('350');
+    expect(screen.getByLabelText('Calories')).toHaveDisplayValue('600');
+  });
+
   it('is deleted on Back while it is empty', async () => {
     const draft = await renderEditor(phone, MANUAL_DRAFT);
 
@@ -104,15 +120,6 @@ describe('a draft with input and no estimate', () => {
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('two eggs');
   });
 
-  it('takes its text from the recording', async () => {
-    const recordingUri = await storeFile(phone, 'voice.m4a');
-    await renderEditor(phone, { ...MANUAL_DRAFT, source: 'voice', recordingUri });
-
-    await pressControl('Turn into text');
-
-    expect(screen.getByLabelText('Description')).toHaveDisplayValue('two boiled eggs and toast');
-  });
-
   it('explains a missing photo file and sends no request', async () => {
     await renderEditor(phone, { ...MANUAL_DRAFT, source: 'photo', photoUri: 'missing.jpg' });
 
@@ -120,5 +127,50 @@ describe('a draft with input and no estimate', () => {
 
     expect(screen.getByText(/^The photo is no longer on this phone/)).toBeOnTheScreen();
     expect(backend.estimateRequests).toEqual([]);
+  });
+});
+
+describe('a draft with text and a recording', () => {
+  beforeEach(async () => {
+    const recordingUri = await storeFile(phone, 'voice.m4a');
+    await renderEditor(phone, {
+      ...MANUAL_DRAFT,
+      source: 'voice',
+      inputText: 'tea,',
+      recordingUri,
+    });
+  });
+
+  it('asks before an estimate that would omit the recording', async () => {
+    await pressControl('Estimate');
+
+    expect(screen.getByText('Is everything in the description?')).toBeOnTheScreen();
+    expect(backend.estimateRequests).toEqual([]);
+  });
+
+  it('is estimated from the text alone after a confirmation', async () => {
+    await pressControl('Estimate');
+    await pressControl('Estimate without audio');
+
+    expect(backend.estimateRequests).toMatchObject([{ text: 'tea,' }]);
+  });
+
+  it('is estimated with no question once the recording is transcribed', async () => {
+    await pressControl('Turn into text');
+    await pressControl('Estimate');
+
+    expect(backend.estimateRequests).toMatchObject([{ text: 'tea, two boiled eggs and toast' }]);
+  });
+
+  it('offers no second transcription after it is reopened', async () => {
+    await pressControl('Turn into text');
+    await pressControl('Back');
+
+    await pressControl(/^tea, two boiled eggs/);
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue(
+      'tea, two boiled eggs and toast',
+    );
+    expect(screen.queryByRole('button', { name: 'Turn into text' })).toBeNull();
   });
 });

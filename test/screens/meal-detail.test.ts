@@ -6,7 +6,7 @@ import {
   storeFile,
 } from '@test/app/meal-editor';
 import { createSignedInPhone } from '@test/app/phone';
-import { fillField, pressControl, renderApp } from '@test/app/render-app';
+import { fillField, flushPendingWork, pressControl, renderApp } from '@test/app/render-app';
 import { buildFoodItem, buildMeal, buildMealTime, buildProfile } from '@test/fixtures/builders';
 import { TOAST } from '@test/fixtures/meal-form';
 
@@ -43,6 +43,16 @@ it('changes the type', async () => {
   expect(listStoredMeals(phone)[0].type).toBe('snack');
 });
 
+it('renames an unnamed item after the new type', async () => {
+  await renderDetail({
+    items: [buildFoodItem({ name: 'Lunch', defaultedFields: ['name'] }), TOAST],
+  });
+
+  await pressControl('Snack', 'radio');
+
+  expect(listStoredMeals(phone)[0].items).toMatchObject([{ name: 'Snack' }, { name: 'Toast' }]);
+});
+
 it('moves the meal to another day at the same time', async () => {
   await renderDetail();
 
@@ -75,6 +85,17 @@ it('logs a past meal again to today', async () => {
     { localDate: '2027-01-07' },
   ]);
   expect(screen.getByLabelText(/^Eaten 235 kcal/)).toBeOnTheScreen();
+});
+
+it('logs one copy when Log again is pressed twice', async () => {
+  await renderDetail();
+  const button = screen.getByRole('button', { name: 'Log again' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushPendingWork();
+
+  expect(listStoredMeals(phone)).toHaveLength(2);
 });
 
 it('restores the items, the photo and the totals of a deleted meal on Undo', async () => {

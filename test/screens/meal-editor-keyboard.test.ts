@@ -1,9 +1,14 @@
 import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
-import { ESTIMATED_DRAFT, listStoredMeals, renderEditor } from '@test/app/meal-editor';
+import {
+  ESTIMATED_DRAFT,
+  getFocusedFieldProps,
+  listStoredMeals,
+  renderEditor,
+} from '@test/app/meal-editor';
 import { createSignedInPhone } from '@test/app/phone';
 import { fillField, pressControl } from '@test/app/render-app';
 import { buildFoodItem } from '@test/fixtures/builders';
-import { Dimensions, TextInput } from 'react-native';
+import { Dimensions } from 'react-native';
 
 const SMALL_WINDOW = { width: 320, height: 568, scale: 2, fontScale: 1 };
 const SIX_ITEMS = [1, 2, 3, 4, 5, 6].map((number) => buildFoodItem({ name: `Food ${number}` }));
@@ -48,8 +53,7 @@ it('expands and focuses the first invalid field on Save', async () => {
 
   await pressControl('Save');
 
-  const focusedInput = jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1);
-  expect(focusedInput.props).toMatchObject({ 'aria-label': 'Fat', value: 'ten' });
+  expect(getFocusedFieldProps()).toMatchObject({ 'aria-label': 'Fat', value: 'ten' });
   expect(screen.getByText(/^Use digits only/)).toBeOnTheScreen();
 });
 

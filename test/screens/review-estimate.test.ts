@@ -57,6 +57,14 @@ describe('amounts', () => {
     expect(screen.getByLabelText(/^Total 470 kcal/)).toBeOnTheScreen();
   });
 
+  it('shows no error for the first digit of a total weight', async () => {
+    await renderEditor(phone, ESTIMATED_DRAFT);
+
+    await fillField('Total weight', '2');
+
+    expect(screen.queryByText(/^A value needs correcting/)).toBeNull();
+  });
+
   it('rejects a scaled value past its limit', async () => {
     await renderEditor(phone, ESTIMATED_DRAFT);
     await editEggs('Amount', '4000');

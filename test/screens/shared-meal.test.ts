@@ -10,6 +10,7 @@ import { backend } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
 import { fillField, flushPendingWork, pressControl, renderApp } from '@test/app/render-app';
 import { buildFoodItem, buildProfile } from '@test/fixtures/builders';
+import { ScrollView, View } from 'react-native';
 
 import { createProfile } from '@/db/profiles';
 
@@ -87,16 +88,30 @@ it('moves the meal when only another profile is selected', async () => {
   expect(listStoredMeals(phone, dad.id)).toHaveLength(1);
 });
 
-it('rejects a portion that takes an item past its limit', async () => {
-  const items = [buildFoodItem({ name: 'Cake', grams: 1000, kcal: 4000 })];
-  await renderEditor(phone, { ...ESTIMATED_DRAFT, items });
-  await pressControl('Dad', 'checkbox');
+describe('a portion that takes an item past its limit', () => {
+  beforeEach(async () => {
+    const items = [buildFoodItem({ name: 'Cake', grams: 1000, kcal: 4000 })];
+    await renderEditor(phone, { ...ESTIMATED_DRAFT, items });
+    await pressControl('Dad', 'checkbox');
+    await selectPortion('Dad', '1½');
+  });
 
-  await selectPortion('Dad', '1½');
-  await pressControl('Save');
+  it('is rejected', async () => {
+    await pressControl('Save');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/^This portion makes “Cake”/);
-  expect(listStoredMeals(phone)).toEqual([]);
+    expect(screen.getByRole('alert')).toHaveTextContent(/^This portion makes “Cake”/);
+    expect(listStoredMeals(phone)).toEqual([]);
+  });
+
+  it('is scrolled into view on Save', async () => {
+    jest
+      .mocked(View.prototype.measureLayout)
+      .mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, 720));
+
+    await pressControl('Save');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 720 });
+  });
 });
 
 it('removes the other profiles’ meals too on Undo', async () => {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useDoubleTapGuard } from '@/components/form/use-double-tap-guard';
 import { navigateBack } from '@/components/layout/ScreenHeader';
 import { Button } from '@/design-system/Button';
 import { Row } from '@/design-system/Layout';
@@ -14,13 +15,16 @@ export function MealDetailFooter({ meal }: { meal: Meal }): ReactNode {
   const { t } = useTranslation();
   const { today } = useCalendar();
   const { mutate: logCopy, isPending, isSuccess } = useLogMealCopy();
+  const logAgain = useDoubleTapGuard((original: Meal) =>
+    logCopy({ original, date: today }, { onSuccess: navigateBack }),
+  );
   return (
     <Row gap="sm" canWrap>
       <Button
         label={t('mealDetail.logAgain')}
         variant="secondary"
         isDisabled={isPending || isSuccess}
-        onPress={() => logCopy({ original: meal, date: today }, { onSuccess: navigateBack })}
+        onPress={() => logAgain(meal)}
         style={styles.button}
       />
       <Button

@@ -1,4 +1,5 @@
 import { getMealTimestamp, toMealTime } from '@miska/core/meals/meal';
+import { replaceDefaultNames } from '@miska/core/meals/meal-title';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,9 @@ export function MealDetailScreen(): ReactNode {
       <MealTimeSection
         type={meal.type}
         timestamp={getMealTimestamp(meal)}
-        onTypeChange={(type) => updateMeal({ id, type })}
+        onTypeChange={(type) =>
+          updateMeal({ id, type, items: replaceDefaultNames(meal.items, t(`meal.types.${type}`)) })
+        }
         onTimestampChange={(timestamp) => updateMeal({ id, ...toMealTime(timestamp) })}
       />
       {profiles.length > 1 && (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/design-system/Button';
 import { showToast } from '@/design-system/Toast';
 
+import { getDefaultItemName } from './edited-meal';
 import { useEditorStore } from './editor-context';
 
 export function DeleteItemButton({ item }: { item: ItemForm }): ReactNode {
@@ -17,8 +18,9 @@ export function DeleteItemButton({ item }: { item: ItemForm }): ReactNode {
     const index = form.items.findIndex(({ id }) => id === item.id);
     removeItem(item.id);
     if (!isBlankItem(item)) {
+      const { name } = toMealItem(item, getDefaultItemName(t, form));
       showToast({
-        text: t('meal.deleted', { name: toMealItem(item, t('mealEditor.item.new')).name }),
+        text: t('meal.deleted', { name }),
         action: { label: t('common.undo'), onPress: () => insertItem(item, index) },
       });
     }

@@ -1,6 +1,4 @@
-import { cleanText, truncateText } from '@miska/core/input/text';
 import { MAX_MEAL_TEXT_LENGTH, type Meal } from '@miska/core/meals/meal';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,25 +7,27 @@ import { ConsentSheet } from '@/components/ai/ConsentSheet';
 import { getEstimateErrorText } from '@/components/ai/estimate-error-text';
 import { useAiAction } from '@/components/ai/use-ai-action';
 import { MealPhotoBanner } from '@/components/meals/MealPhotoBanner';
-import { RecordingPlayer } from '@/components/voice/RecordingPlayer';
-import { Button } from '@/design-system/Button';
 import { Column } from '@/design-system/Layout';
 import { TextField } from '@/design-system/TextField';
 import { showToast } from '@/design-system/Toast';
 import { useSession } from '@/providers/contexts';
 import { estimateDraft } from '@/use-cases/estimate-draft';
 
+import { DraftRecording } from './DraftRecording';
 import { getEditedMeal } from './edited-meal';
 import { useEditor, useEditorStore } from './editor-context';
+import { EstimateButton } from './EstimateButton';
+import { useManualEntryFocus } from './use-manual-entry-focus';
 
 /** The photo, text and recording of a draft that has no estimate yet. */
 export function DraftInput(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const store = useEditorStore();
-  const { photoUri, recordingUri } = useEditor((state) => state.meal);
+  const photoUri = useEditor((state) => state.meal.photoUri);
   const inputText = useEditor((state) => state.form.inputText);
   const updateForm = useEditor((state) => state.updateForm);
+  useManualEntryFocus();
 
   const { runAction, isPending, consentSheetProps } = useAiAction({
     perform: (draft: Meal) => estimateDraft(session, draft),
@@ -39,21 +39,15 @@ export function DraftInput(): ReactNode {
     onError: (error) => showToast({ text: getEstimateErrorText(t, error) }),
   });
 
-  function appendTranscript(transcript: string): void {
-    updateForm((form) => ({
-      inputText: truncateText(cleanText(`${form.inputText} ${transcript}`), MAX_MEAL_TEXT_LENGTH),
-    }));
+  function declineConsent(): void {
+    consentSheetProps.onDecline();
+    store.getState().focusFirstKcalField();
   }
 
   return (
     <Column gap="md">
       <MealPhotoBanner photoUri={photoUri} aspectRatio={2} />
-      {recordingUri !== null && (
-        <RecordingPlayer
-          uri={session.services.fileStorage.resolveUri(recordingUri)}
-          onTranscript={appendTranscript}
-        />
-      )}
+      <DraftRecording />
       <TextField
         label={t('mealEditor.input.description')}
         value={inputText}
@@ -62,16 +56,12 @@ export function DraftInput(): ReactNode {
         editable={!isPending}
         multiline
       />
-      <Button
-        label={t('ai.estimate')}
-        icon={Sparkles}
-        variant="secondary"
-        isDisabled={photoUri === null && cleanText(inputText) === ''}
-        isLoading={isPending}
-        onPress={() => runAction(getEditedMeal(t, store.getState()))}
+      <EstimateButton
+        isPending={isPending}
+        onEstimate={() => runAction(getEditedMeal(t, store.getState()))}
       />
       <AiActionsLeft />
-      <ConsentSheet {...consentSheetProps} />
+      <ConsentSheet {...consentSheetProps} onDecline={declineConsent} />
     </Column>
   );
 }

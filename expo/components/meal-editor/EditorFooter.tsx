@@ -1,5 +1,4 @@
-import { listItemAmounts } from '@miska/core/meals/meal-form';
-import { sumNutrients } from '@miska/core/meals/nutrients';
+import { sumFormNutrients } from '@miska/core/meals/meal-form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,7 +19,7 @@ const MIN_TOTALS_WIDTH = 140;
 function Totals(): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
-  const totals = useEditor(useShallow(({ form }) => sumNutrients(listItemAmounts(form))));
+  const totals = useEditor(useShallow(({ form }) => sumFormNutrients(form)));
   const kcalText = formatAmount(totals.kcal, 'kcal');
   const spokenText = t('mealEditor.totals', {
     kcal: kcalText,

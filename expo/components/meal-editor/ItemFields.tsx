@@ -9,6 +9,7 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Column, Row } from '@/design-system/Layout';
 
 import { AmountControl } from './AmountControl';
+import { getDefaultItemName } from './edited-meal';
 import { useEditor } from './editor-context';
 import { EditorField } from './EditorField';
 import { ItemNumberField } from './ItemNumberField';
@@ -19,7 +20,7 @@ const MIN_FIELD_WIDTHS = { name: 160, kcal: 120, macro: 88 };
 export function ItemFields({ item }: { item: ItemForm }): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const mealType = useEditor((state) => state.form.type);
+  const defaultName = useEditor(({ form }) => getDefaultItemName(t, form));
   const updateItem = useEditor((state) => state.updateItem);
   const nameErrorText = t('mealEditor.errors.nameTooLong', { max: MAX_ITEM_NAME_LENGTH });
 
@@ -36,7 +37,7 @@ export function ItemFields({ item }: { item: ItemForm }): ReactNode {
             field="name"
             label={t('mealEditor.item.name')}
             value={item.name}
-            placeholder={t(`meal.types.${mealType}`)}
+            placeholder={defaultName}
             errorText={isItemNameTooLong(item) ? nameErrorText : undefined}
             onChangeText={(name) =>
               updateItem(item.id, (currentItem) => ({ ...currentItem, name }))

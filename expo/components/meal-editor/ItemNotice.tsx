@@ -12,6 +12,8 @@ import { Row } from '@/design-system/Layout';
 import { Text } from '@/design-system/Text';
 import { spacing } from '@/design-system/tokens';
 
+import { useEditor } from './editor-context';
+
 interface ItemNoticeProps {
   item: ItemForm;
   isExpanded: boolean;
@@ -20,7 +22,12 @@ interface ItemNoticeProps {
 /** A plausibility hint, or a pointer to an error in the fields of a collapsed item. */
 export function ItemNotice({ item, isExpanded }: ItemNoticeProps): ReactNode {
   const { t } = useTranslation();
-  if (!isExpanded && !isBlankItem(item) && findInvalidField(item)) {
+  // A total weight of "260" is "2" first, at which an item can be under its minimum weight.
+  const isErrorDeferred = useEditor(
+    ({ form, hasFailedValidation }) => form.totalGramsText !== null && !hasFailedValidation,
+  );
+  const isInvalid = !isBlankItem(item) && findInvalidField(item) !== undefined;
+  if (isInvalid && !isExpanded && !isErrorDeferred) {
     return (
       <Row gap="sm" style={styles.notice}>
         <Icon icon={CircleAlert} color="danger" size="small" />

@@ -8,6 +8,7 @@ import { FoodItemRow } from '@/components/meals/FoodItemRow';
 import { Icon } from '@/design-system/Icon';
 import { ListRow } from '@/design-system/ListRow';
 
+import { getDefaultItemName } from './edited-meal';
 import { useEditor } from './editor-context';
 
 interface ItemSummaryProps {
@@ -19,6 +20,7 @@ interface ItemSummaryProps {
 export function ItemSummary({ item, isExpanded }: ItemSummaryProps): ReactNode {
   const { t } = useTranslation();
   const toggleItem = useEditor((state) => state.toggleItem);
+  const defaultName = useEditor(({ form }) => getDefaultItemName(t, form));
   const rowProps = {
     'aria-expanded': isExpanded,
     trailing: <Icon icon={isExpanded ? ChevronUp : ChevronDown} />,
@@ -33,5 +35,5 @@ export function ItemSummary({ item, isExpanded }: ItemSummaryProps): ReactNode {
       />
     );
   }
-  return <FoodItemRow {...rowProps} item={toMealItem(item, t('mealEditor.item.new'))} />;
+  return <FoodItemRow {...rowProps} item={toMealItem(item, defaultName)} />;
 }

@@ -1,10 +1,13 @@
 import type { Meal } from '@miska/core/meals/meal';
 import { hasMealInput } from '@miska/core/meals/meal-input';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { spacing } from '@/design-system/tokens';
 
 import { DiscardButton } from './DiscardButton';
 import { DraftInput } from './DraftInput';
@@ -30,11 +33,19 @@ export function MealEditor({ meal }: { meal: Meal }): ReactNode {
   const { t } = useTranslation();
   const store = useMealEditorStore(meal);
   useDraftAutosave(store);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
 
   const initialMeal = store.getState().meal;
   const mode = getEditorMode(initialMeal);
   const canEstimate =
     mode === 'manual' && (hasMealInput(initialMeal) || initialMeal.source !== 'manual');
+
+  function scrollToView(view: View): void {
+    if (contentRef.current) {
+      view.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+    }
+  }
 
   return (
     <EditorContext value={store}>
@@ -46,15 +57,22 @@ export function MealEditor({ meal }: { meal: Meal }): ReactNode {
           />
         }
         footer={<EditorFooter />}
+        scrollRef={scrollRef}
       >
-        {mode === 'review' && <EstimateNotice meal={initialMeal} />}
-        {canEstimate && <DraftInput />}
-        <ItemList title={canEstimate ? t('mealEditor.input.orManually') : undefined} />
-        <WholeMealSection />
-        <ServingsSection />
-        <TimeSection />
+        <View ref={contentRef} style={styles.content}>
+          {mode === 'review' && <EstimateNotice meal={initialMeal} />}
+          {canEstimate && <DraftInput />}
+          <ItemList title={canEstimate ? t('mealEditor.input.orManually') : undefined} />
+          <WholeMealSection />
+          <ServingsSection scrollToView={scrollToView} />
+          <TimeSection />
+        </View>
       </Screen>
       <EditorGuard />
     </EditorContext>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

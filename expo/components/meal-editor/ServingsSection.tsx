@@ -1,6 +1,7 @@
 import { toggleServing } from '@miska/core/meals/serving';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { ProfilePicker } from '@/components/meals/ProfilePicker';
 import { ListSection } from '@/design-system/ListSection';
@@ -9,7 +10,11 @@ import { useProfiles } from '@/hooks/profiles';
 import { useEditor } from './editor-context';
 import { ServingRow } from './ServingRow';
 
-export function ServingsSection(): ReactNode {
+export function ServingsSection({
+  scrollToView,
+}: {
+  scrollToView: (view: View) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const profiles = useProfiles();
   const servings = useEditor((state) => state.form.servings);
@@ -35,7 +40,16 @@ export function ServingsSection(): ReactNode {
       {isShared &&
         profiles.map((profile) => {
           const serving = servings.find(({ profileId }) => profileId === profile.id);
-          return serving && <ServingRow key={profile.id} name={profile.name} serving={serving} />;
+          return (
+            serving && (
+              <ServingRow
+                key={profile.id}
+                name={profile.name}
+                serving={serving}
+                scrollToView={scrollToView}
+              />
+            )
+          );
         })}
     </ListSection>
   );

@@ -22,6 +22,8 @@ export interface EditorState {
   appendBlankItem: () => string;
   toggleItem: (itemId: string) => void;
   focusField: (path: FieldPath) => void;
+  /** Appends a blank item if there is none. */
+  focusFirstKcalField: () => void;
 }
 
 export type EditorStore = StoreApi<EditorState>;
@@ -70,7 +72,11 @@ export function createEditorStore(meal: Meal, form: MealForm, createId: () => st
         });
       },
       focusField(path) {
-        set({ expandedItemId: path.itemId ?? null, focusRequest: path });
+        set({ expandedItemId: path.itemId ?? get().expandedItemId, focusRequest: path });
+      },
+      focusFirstKcalField() {
+        const itemId = get().form.items[0]?.id ?? get().appendBlankItem();
+        get().focusField({ itemId, field: 'kcal' });
       },
     };
   });

@@ -14,9 +14,9 @@ function loadEditorStore(database: Database, meal: Meal): EditorStore {
   const form = findDraftForm(database, meal.id) ?? createMealForm(meal);
   const store = createEditorStore(meal, form, database.createId);
   if (form.items.length === 0) {
-    const itemId = store.getState().appendBlankItem();
+    store.getState().appendBlankItem();
     if (meal.source === 'manual') {
-      store.getState().focusField({ itemId, field: 'kcal' });
+      store.getState().focusFirstKcalField();
     }
   }
   return store;

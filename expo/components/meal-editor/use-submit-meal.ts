@@ -15,13 +15,13 @@ export function useSubmitMeal(): () => void {
   const { mutate: saveServings } = useSaveServings();
 
   function showError(error: MealFormError): void {
-    const { form, focusField, appendBlankItem } = store.getState();
+    const { focusField, focusFirstKcalField } = store.getState();
     if (error.code === 'invalidField') {
       focusField(error.path);
     } else if (error.code === 'noItems') {
-      focusField({ itemId: form.items[0]?.id ?? appendBlankItem(), field: 'kcal' });
+      focusFirstKcalField();
     } else {
-      showToast({ text: t(`mealEditor.errors.${error.code}`, { max: MAX_MEAL_ITEM_COUNT }) });
+      showToast({ text: t('mealEditor.errors.tooManyItems', { max: MAX_MEAL_ITEM_COUNT }) });
     }
     store.setState({ hasFailedValidation: true });
   }
