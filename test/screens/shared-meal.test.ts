@@ -6,9 +6,8 @@ import {
   renderEditor,
   storeFile,
 } from '@test/app/meal-editor';
-import { backend } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
-import { fillField, flushPendingWork, pressControl, renderApp } from '@test/app/render-app';
+import { fillField, flushPendingWork, pressControl } from '@test/app/render-app';
 import { buildFoodItem, buildProfile } from '@test/fixtures/builders';
 import { ScrollView, View } from 'react-native';
 
@@ -17,40 +16,17 @@ import { createProfile } from '@/db/profiles';
 let phone;
 let dad;
 
-/** A later `createdAt` keeps Mum the first profile, and so the active one. */
-function addProfile(name) {
-  jest.advanceTimersByTime(1);
-  return createProfile(phone.database, buildProfile({ name }));
-}
-
 beforeEach(async () => {
   phone = await createSignedInPhone({ account: { plan: 'pro' } });
-  dad = addProfile('Dad');
+  // A later `createdAt` keeps Mum the first profile, and so the active one.
+  jest.advanceTimersByTime(1);
+  dad = createProfile(phone.database, buildProfile({ name: 'Dad' }));
 });
 
 async function selectPortion(profileName, portionLabel) {
   const control = within(screen.getByLabelText(`Portion: ${profileName}`));
   await userEvent.press(control.getByRole('radio', { name: portionLabel }));
 }
-
-it('logs one typed dinner for four in 6 taps and one AI action', async () => {
-  const children = ['Son', 'Daughter'].map(addProfile);
-  await renderApp(phone.services);
-
-  await pressControl('Log meal');
-  await fillField('What did you eat?', 'two boiled eggs and toast');
-  await pressControl('Estimate');
-  await pressControl('Dad', 'checkbox');
-  await pressControl('Son', 'checkbox');
-  await pressControl('Daughter', 'checkbox');
-  await pressControl('Save');
-
-  const mealCounts = [phone.profile, dad, ...children].map(
-    ({ id }) => listStoredMeals(phone, id).length,
-  );
-  expect(mealCounts).toEqual([1, 1, 1, 1]);
-  expect(backend.account.aiUsage.used).toBe(1);
-});
 
 it('scales each meal by its own portion', async () => {
   await renderEditor(phone, ESTIMATED_DRAFT);

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { holdMicrophone } from '@test/app/log-meal';
+import { listStoredMeals } from '@test/app/meal-editor';
 import { backend } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
 import { fillField, pressControl, renderApp } from '@test/app/render-app';
-import { buildMeal, buildMealTime } from '@test/fixtures/builders';
+import { buildMeal, buildMealTime, buildProfile } from '@test/fixtures/builders';
 
 import { createMeal } from '@/db/meals';
+import { createProfile, listProfiles } from '@/db/profiles';
 
 // Every test starts on Today. Each pressControl and holdMicrophone call is one tap.
 
@@ -86,5 +88,29 @@ it('a photographed meal takes 4 taps and 1 AI action', async () => {
   await pressControl('Save');
 
   expect(screen.getByLabelText(/^Eaten 235 kcal/)).toBeOnTheScreen();
+  expect(backend.account.aiUsage.used).toBe(1);
+});
+
+it('one typed dinner for four takes 6 taps and 1 AI action', async () => {
+  const phone = await createSignedInPhone({ account: { plan: 'pro' } });
+  // A later `createdAt` keeps Mum the first profile, and so the active one.
+  jest.advanceTimersByTime(1);
+  for (const name of ['Dad', 'Son', 'Daughter']) {
+    createProfile(phone.database, buildProfile({ name }));
+  }
+  await renderApp(phone.services);
+
+  await pressControl('Log meal');
+  await fillFocusedField('What did you eat?', 'two boiled eggs and toast');
+  await pressControl('Estimate');
+  await pressControl('Dad', 'checkbox');
+  await pressControl('Son', 'checkbox');
+  await pressControl('Daughter', 'checkbox');
+  await pressControl('Save');
+
+  const mealCounts = listProfiles(phone.database).map(
+    ({ id }) => listStoredMeals(phone, id).length,
+  );
+  expect(mealCounts).toEqual([1, 1, 1, 1]);
   expect(backend.account.aiUsage.used).toBe(1);
 });
