@@ -2,7 +2,13 @@ import { buildItemForm } from '@test/fixtures/meal-form';
 import { describe, expect, it } from 'vitest';
 
 import { createBlankItemForm, toMealItem } from './item-form';
-import { commitItemGrams, scaleItemForm, setItemGrams, setItemNutrient } from './item-scaling';
+import {
+  commitItemGrams,
+  scaleItemForm,
+  selectItemGrams,
+  setItemGrams,
+  setItemNutrient,
+} from './item-scaling';
 
 const CALORIES_ONLY_ITEM = setItemNutrient(createBlankItemForm('item'), 'kcal', '600');
 
@@ -58,6 +64,16 @@ describe('commitItemGrams', () => {
 
   it('keeps an existing baseline', () => {
     expect(commitItemGrams(setItemGrams(buildItemForm(), '1')).baseline.grams).toBe(100);
+  });
+});
+
+describe('selectItemGrams', () => {
+  it('scales from a typed weight whose field still has the focus', () => {
+    expect(selectItemGrams(setItemGrams(CALORIES_ONLY_ITEM, '300'), 310).kcal).toBeCloseTo(620);
+  });
+
+  it('does not scale while the stepper leaves the default weight', () => {
+    expect([110, 120].reduce(selectItemGrams, CALORIES_ONLY_ITEM).kcal).toBe('600');
   });
 });
 

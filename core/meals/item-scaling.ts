@@ -35,6 +35,12 @@ export function commitItemGrams(item: ItemForm): ItemForm {
   return isFirstWeight ? resetBaseline(item) : item;
 }
 
+/** Sets a weight from the stepper or a chip. Neither blurs the field, so typed text is committed. */
+export function selectItemGrams(item: ItemForm, grams: number): ItemForm {
+  const isTyped = typeof item.grams === 'string';
+  return setItemGrams(isTyped ? commitItemGrams(item) : item, grams);
+}
+
 /** Multiplies every amount by `ratio`. An empty field stays empty. */
 export function scaleItemForm(item: ItemForm, ratio: number): ItemForm {
   if (item.baseline) {

@@ -5,17 +5,15 @@ import { TOAST } from '@test/fixtures/meal-form';
 import { createPhoneDatabase } from '@test/fixtures/phone-database';
 
 import { listExpiredPaths } from './attachments';
+import { findDraftForm, saveDraftEdits, saveDraftEstimate } from './draft-edits';
 import {
   closeDraftEditing,
   createMeal,
   deleteMeal,
   discardDraft,
-  findDraftForm,
   findMeal,
   listDrafts,
   listSavedMeals,
-  saveDraftEdits,
-  saveDraftEstimate,
   saveMeal,
   updateMeal,
 } from './meals';

@@ -1,7 +1,6 @@
 import type { DateRange } from '@miska/core/calendar/local-date';
-import type { FoodItem } from '@miska/core/meals/food-item';
 import type { Meal, MealData, MealItem, MealTime } from '@miska/core/meals/meal';
-import { appendEstimate, type MealForm } from '@miska/core/meals/meal-form';
+import type { MealForm } from '@miska/core/meals/meal-form';
 import { hasMealInput } from '@miska/core/meals/meal-input';
 import { eq, type SQL } from 'drizzle-orm';
 
@@ -21,7 +20,7 @@ const DELETED_FILE_RETENTION_MS = 60_000;
 
 type StoredMeal = MealData & Pick<Meal, 'id' | 'profileId'>;
 
-interface DraftData extends MealData {
+export interface DraftData extends MealData {
   /** The editor's state, with what `items` cannot hold: empty fields, baselines and servings. */
   form?: MealForm;
 }
@@ -81,11 +80,15 @@ export function listSavedMeals(database: Database, profileId: string, range: Dat
   return assembleMeals(database, listRecords(database, 'meal', profileId, range), 'saved');
 }
 
+export function findDraft(database: Database, mealId: string): Meal | undefined {
+  return selectDrafts(database, eq(drafts.id, mealId))[0];
+}
+
 export function findMeal(database: Database, mealId: string): Meal | null {
   const savedMeal = findRecord(database, 'meal', mealId);
-  const [meal] = savedMeal
-    ? assembleMeals(database, [savedMeal], 'saved')
-    : selectDrafts(database, eq(drafts.id, mealId));
+  const meal = savedMeal
+    ? assembleMeals(database, [savedMeal], 'saved')[0]
+    : findDraft(database, mealId);
   return meal ?? null;
 }
 
@@ -142,30 +145,6 @@ export function discardDraft(database: Database, mealId: string): void {
   });
 }
 
-export function findDraftForm(database: Database, mealId: string): MealForm | undefined {
-  const row = database.orm.select().from(drafts).where(eq(drafts.id, mealId)).get();
-  const data: DraftData | undefined = row?.data;
-  return data?.form;
-}
-
-function updateDraftRow(database: Database, draft: Meal, form: MealForm | undefined): void {
-  const { id, profileId, status, photoUri, recordingUri, ...mealData } = draft;
-  const data: DraftData = { ...mealData, form };
-  assertProfileExists(database, profileId);
-  database.orm.update(drafts).set({ profileId, data }).where(eq(drafts.id, id)).run();
-}
-
-/**
- * Stores the editor's state, unless the draft was saved, discarded or estimated since it opened.
- * It runs on each keystroke, so it reports no changed resource: `closeDraftEditing` does.
- */
-export function saveDraftEdits(database: Database, draft: Meal, form: MealForm): void {
-  const [storedDraft] = selectDrafts(database, eq(drafts.id, draft.id));
-  if (storedDraft?.aiEstimated === draft.aiEstimated) {
-    runTransaction(database, () => updateDraftRow(database, draft, form));
-  }
-}
-
 /** Reports the edits to the lists of drafts, and deletes every empty draft. */
 export function closeDraftEditing(database: Database): void {
   database.write({ resources: ['draft'], origin: 'local' }, () => {
@@ -173,22 +152,4 @@ export function closeDraftEditing(database: Database): void {
       discardDraft(database, draft.id);
     }
   });
-}
-
-/** Appends to any typed items. Does nothing if the draft was saved, discarded or estimated. */
-export function saveDraftEstimate(database: Database, mealId: string, estimate: FoodItem[]): void {
-  const [draft] = selectDrafts(database, eq(drafts.id, mealId));
-  if (!draft || draft.aiEstimated) {
-    return;
-  }
-  const estimatedItems = estimate.map((item) => ({ ...item, id: database.createId() }));
-  const items = [...draft.items, ...estimatedItems];
-  const form = findDraftForm(database, mealId);
-  database.write({ resources: ['draft'], origin: 'local' }, () =>
-    updateDraftRow(
-      database,
-      { ...draft, items, aiEstimated: true },
-      form && appendEstimate(form, estimatedItems),
-    ),
-  );
 }

@@ -1,6 +1,6 @@
 import type { Meal } from '@miska/core/meals/meal';
 
-import { saveDraftEstimate } from '@/db/meals';
+import { saveDraftEstimate } from '@/db/draft-edits';
 
 import type { Session } from './open-session';
 import { runAiAction } from './run-ai-action';

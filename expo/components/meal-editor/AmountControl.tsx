@@ -1,6 +1,6 @@
 import { decrementGrams, incrementGrams, listQuickGrams } from '@miska/core/meals/gram-steps';
 import { getDefaultGrams, type ItemForm, readAmount } from '@miska/core/meals/item-form';
-import { commitItemGrams, setItemGrams } from '@miska/core/meals/item-scaling';
+import { commitItemGrams, selectItemGrams } from '@miska/core/meals/item-scaling';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -26,7 +26,7 @@ export function AmountControl({ item }: { item: ItemForm }): ReactNode {
   const fieldLabelHeight = typography.captionStrong.lineHeight * fontScale + spacing.xs;
 
   function setGrams(newGrams: number): void {
-    updateItem(item.id, (currentItem) => setItemGrams(currentItem, newGrams));
+    updateItem(item.id, (currentItem) => selectItemGrams(currentItem, newGrams));
   }
 
   return (

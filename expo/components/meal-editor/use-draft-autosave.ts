@@ -2,7 +2,8 @@ import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { closeDraftEditing, saveDraftEdits } from '@/db/meals';
+import { saveDraftEdits } from '@/db/draft-edits';
+import { closeDraftEditing } from '@/db/meals';
 import { showToast } from '@/design-system/Toast';
 import { useDatabaseMutation } from '@/hooks/database';
 import { useSession } from '@/providers/contexts';

@@ -4,7 +4,7 @@ import { restrictServings } from '@miska/core/meals/serving';
 import { useEffect, useState } from 'react';
 
 import type { Database } from '@/db/database';
-import { findDraftForm } from '@/db/meals';
+import { findDraftForm } from '@/db/draft-edits';
 import { useProfiles } from '@/hooks/profiles';
 import { useSession } from '@/providers/contexts';
 
