@@ -16,6 +16,9 @@ import { useSubmitMeal } from './use-submit-meal';
 /** Wider than a typical total, so that Save does not move while the user types. */
 const MIN_TOTALS_WIDTH = 140;
 
+/** On a small screen, a taller footer and the keyboard would leave no room for the focused field. */
+const MAX_TOTALS_FONT_SCALE = 1.25;
+
 function Totals(): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
@@ -29,8 +32,10 @@ function Totals(): ReactNode {
   });
   return (
     <Column accessible aria-label={spokenText} style={styles.totals}>
-      <Text variant="metric">{kcalText}</Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="metric" maxFontSizeMultiplier={MAX_TOTALS_FONT_SCALE}>
+        {kcalText}
+      </Text>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TOTALS_FONT_SCALE}>
         {formatMacros(t, totals)}
       </Text>
     </Column>
