@@ -11,6 +11,7 @@ import { Chip } from '@/design-system/Chip';
 import { IconButton } from '@/design-system/IconButton';
 import { Column, Row } from '@/design-system/Layout';
 import { spacing, typography } from '@/design-system/tokens';
+import { useIsCompact } from '@/design-system/use-is-compact';
 import { useFormatter } from '@/providers/contexts';
 
 import { useEditor } from './editor-context';
@@ -20,6 +21,7 @@ export function AmountControl({ item }: { item: ItemForm }): ReactNode {
   const { t } = useTranslation();
   const { formatDecimal } = useFormatter();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const updateItem = useEditor((state) => state.updateItem);
   const grams = readAmount(item, 'grams');
   const defaultGrams = getDefaultGrams(item);
@@ -59,14 +61,18 @@ export function AmountControl({ item }: { item: ItemForm }): ReactNode {
         </Row>
       </Row>
       <Row role="radiogroup" aria-label={t('mealEditor.item.quickAmounts')} gap="xs" canWrap>
-        {listQuickGrams(defaultGrams).map((quickGrams) => (
-          <Chip
-            key={quickGrams}
-            label={`${formatDecimal(quickGrams)} ${t('units.g')}`}
-            isSelected={quickGrams === grams}
-            onPress={() => setGrams(quickGrams)}
-          />
-        ))}
+        {listQuickGrams(defaultGrams).map((quickGrams) => {
+          const labelWithUnit = `${formatDecimal(quickGrams)} ${t('units.g')}`;
+          return (
+            <Chip
+              key={quickGrams}
+              label={isCompact ? formatDecimal(quickGrams) : labelWithUnit}
+              accessibilityLabel={labelWithUnit}
+              isSelected={quickGrams === grams}
+              onPress={() => setGrams(quickGrams)}
+            />
+          );
+        })}
       </Row>
     </Column>
   );
