@@ -10,7 +10,7 @@ import {
   listAttachments,
   replaceAttachments,
 } from './attachments';
-import { type Database, runTransaction } from './database';
+import type { Database } from './database';
 import { findRecord, listRecords } from './record-queries';
 import { assertProfileExists, saveRecord } from './record-writes';
 import { drafts } from './schema';

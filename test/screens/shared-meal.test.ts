@@ -7,7 +7,7 @@ import {
   storeFile,
 } from '@test/app/meal-editor';
 import { createSignedInPhone } from '@test/app/phone';
-import { fillField, flushPendingWork, pressControl } from '@test/app/render-app';
+import { flushPendingWork, pressControl } from '@test/app/render-app';
 import { buildFoodItem, buildProfile } from '@test/fixtures/builders';
 import { ScrollView, View } from 'react-native';
 
