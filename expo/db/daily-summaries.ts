@@ -11,7 +11,7 @@ import {
 } from '@miska/core/progress/daily-summary';
 
 import type { Database } from './database';
-import { listGoals } from './goals';
+import { listGoalsForRange } from './goals';
 import { listRecords } from './record-queries';
 
 function readProfileRecords(
@@ -22,7 +22,7 @@ function readProfileRecords(
   return {
     savedMeals: listRecords(database, 'meal', profileId, range),
     waterEntries: listRecords(database, 'waterEntry', profileId, range),
-    goals: listGoals(database, profileId),
+    goals: listGoalsForRange(database, profileId, range),
   };
 }
 

@@ -1,13 +1,31 @@
-import type { LocalDate } from '@miska/core/calendar/local-date';
+import type { DateRange, LocalDate } from '@miska/core/calendar/local-date';
 import { deriveGoalId, type GoalData, type GoalTargets } from '@miska/core/profiles/goal';
+import { and, between, eq, sql } from 'drizzle-orm';
 
 import { type Database, runTransaction } from './database';
-import { listRecords } from './record-queries';
+import { listRecords, selectRecords } from './record-queries';
 import { saveRecord } from './record-writes';
+import { records } from './schema';
 
 /** Lists goals in ascending `effectiveDate` order. */
 export function listGoals(database: Database, profileId: string): GoalData[] {
   return listRecords(database, 'goal', profileId);
+}
+
+/** Lists the goals that hold on a date of `range`, in ascending `effectiveDate` order. */
+export function listGoalsForRange(
+  database: Database,
+  profileId: string,
+  { startDate, endDate }: DateRange,
+): GoalData[] {
+  const firstEffectiveDate = sql`(
+    select coalesce(max(local_date), ${startDate}) from records
+    where type = 'goal' and profile_id = ${profileId} and local_date <= ${startDate}
+  )`;
+  const isInForce = between(records.localDate, firstEffectiveDate, endDate);
+  const goals = selectRecords(database, 'goal', and(eq(records.profileId, profileId), isInForce));
+  // The first goal also covers a range that ends before its `effectiveDate`.
+  return goals.length > 0 ? goals : listGoals(database, profileId).slice(0, 1);
 }
 
 /** Replaces the profile's goal with the same `effectiveDate`, if there is one. */
