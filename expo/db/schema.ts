@@ -69,10 +69,15 @@ export const coachMessages = sqliteTable(
 );
 
 /** The ids of processed watch messages, so that a second delivery stores nothing. */
-export const watchReceipts = sqliteTable('watch_receipts', {
-  sequence: integer('sequence').primaryKey(),
-  messageId: text('message_id').notNull().unique(),
-});
+export const watchReceipts = sqliteTable(
+  'watch_receipts',
+  {
+    sequence: integer('sequence').primaryKey(),
+    messageId: text('message_id').notNull().unique(),
+    receivedAtMs: integer('received_at_ms').notNull(),
+  },
+  (table) => [index('watch_receipts_by_time').on(table.receivedAtMs)],
+);
 
 /** The primary key of a table that holds one row. */
 export const SINGLE_ROW_ID = 1;

@@ -53,7 +53,9 @@ CREATE TABLE `sync_state` (
 --> statement-breakpoint
 CREATE TABLE `watch_receipts` (
 	`sequence` integer PRIMARY KEY NOT NULL,
-	`message_id` text NOT NULL
+	`message_id` text NOT NULL,
+	`received_at_ms` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `watch_receipts_message_id_unique` ON `watch_receipts` (`message_id`);
+CREATE UNIQUE INDEX `watch_receipts_message_id_unique` ON `watch_receipts` (`message_id`);--> statement-breakpoint
+CREATE INDEX `watch_receipts_by_time` ON `watch_receipts` (`received_at_ms`);
