@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { CONNECTION_PRAGMAS } from './connection-pragmas';
 import type { DatabaseFile, DatabaseStorage } from './database-storage';
 import { deleteIfExists } from './delete-if-exists';
 import { createFinalizingClient } from './finalizing-client';
@@ -24,8 +25,7 @@ export function createDeviceDatabaseStorage(): DatabaseStorage {
       const connection =
         connections.get(key) ?? openDatabaseSync(file.name, {}, getDirectory(file).uri);
       connections.set(key, connection);
-      // `secure_delete` overwrites deleted rows, which would otherwise stay readable in free pages.
-      connection.execSync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON;');
+      CONNECTION_PRAGMAS.forEach((pragma) => connection.execSync(pragma));
       return createFinalizingClient(connection);
     },
     async deleteDatabase(file) {
