@@ -15,14 +15,14 @@ interface ProductionBundle {
 }
 
 interface ExportOptions<Result> {
-  flags?: string[];
+  flags: string[];
   signal?: AbortSignal;
   /** Runs before the export's directory is deleted. */
   readResult: (bundlePath: string) => Promise<Result>;
 }
 
 async function runExpoExport<Result>({
-  flags = [],
+  flags,
   signal,
   readResult,
 }: ExportOptions<Result>): Promise<Record<Platform, Result>> {
@@ -59,7 +59,14 @@ export function exportProductionBundles(): Promise<Record<Platform, ProductionBu
   return runExpoExport({ flags: ['--source-maps'], readResult: readBundle });
 }
 
-/** Returns bytes. With no source map, Hermes keeps its debug information in the bytecode. */
-export function measureBytecodeSizes(signal: AbortSignal): Promise<Record<Platform, number>> {
-  return runExpoExport({ signal, readResult: async (bundlePath) => (await stat(bundlePath)).size });
+/** Runs `expo export` with `flags` and returns the sizes in bytes. */
+export function measureBytecodeSizes(
+  flags: string[],
+  signal: AbortSignal,
+): Promise<Record<Platform, number>> {
+  return runExpoExport({
+    flags,
+    signal,
+    readResult: async (bundlePath) => (await stat(bundlePath)).size,
+  });
 }
