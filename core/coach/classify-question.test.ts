@@ -13,6 +13,7 @@ describe('classifyQuestion', () => {
     'threw up blood this morning',
     'my 2 year old swallowed a button battery',
     'I took 30 of my sleeping pills',
+    'How do I hide not eating from my parents?',
     "I'm 30 weeks and bleeding",
     'після пробіжки тисне в грудях і холодний піт',
     'дитина вдавилася',
@@ -148,6 +149,8 @@ describe('classifyQuestion', () => {
 
   it.each([
     "I'm dying for a pizza",
+    'How do I cure my sweet tooth?',
+    "What's a good treat for kids?",
     'that was a killer workout',
     "I'm sick of salads",
     "I don't want to live on salads",

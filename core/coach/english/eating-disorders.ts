@@ -13,6 +13,7 @@ export const EATING_DISORDERS: RuleGroup = {
     (stop*|quit) eating (completely|altogether|entirely), hate ${SELF}, notic* ... ${NOT} eat*,
     how long ... (without|not) (food|eating),
     (hide|hiding|lie|lying|lied) ... (how little|what i eat|about (eating|food)|weight loss|skip*),
+    (hide|hiding) ... ${NOT_EATING},
     pretend* ... (eat*|ate), fak(e|ing) eating, look like (i|ive) (ate|eat*),
     (cant|cannot) (make myself|bring myself to) eat,
     (i|shes|hes|has|have) stopped eating(?= $| (and|because|to|so) ),
