@@ -8,6 +8,8 @@ import type { Prompt } from './chat-client';
 import { LANGUAGE_NAMES } from './language-names';
 
 const MAX_REPLY_LENGTH = 4000;
+/** Includes the hidden tokens of a reasoning model. */
+const MAX_COMPLETION_TOKEN_COUNT = 4096;
 
 // `isReferral` is first, so a model decides on it before it starts to answer.
 const RESPONSE_FORMAT = zodResponseFormat(
@@ -51,5 +53,6 @@ export function createCoachPrompt(request: CoachRequest): Prompt {
       { role: 'user', content: JSON.stringify({ question, goals, dailySummaries }) },
     ],
     response_format: RESPONSE_FORMAT,
+    max_completion_tokens: MAX_COMPLETION_TOKEN_COUNT,
   };
 }

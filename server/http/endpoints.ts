@@ -121,7 +121,8 @@ export const ENDPOINTS = {
     url: '/account/plan',
     config: { errorCodes: ['invalid_receipt'] },
     schema: {
-      summary: 'Verifies a purchase receipt and applies its plan.',
+      summary:
+        'Verifies a purchase receipt and applies its plan, unless the current one lasts longer.',
       body: planRequestSchema,
       response: { 200: accountSchema },
     },

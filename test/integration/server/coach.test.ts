@@ -29,7 +29,12 @@ test('the LLM receives only the question, goals and summaries', async ({ server,
   });
 
   const { body } = server.llm.requests[0];
-  expect(Object.keys(body)).toEqual(['model', 'messages', 'response_format']);
+  expect(Object.keys(body)).toEqual([
+    'model',
+    'messages',
+    'response_format',
+    'max_completion_tokens',
+  ]);
   expect(body.messages).toEqual([
     { role: 'system', content: expect.not.stringContaining('Private') },
     {
