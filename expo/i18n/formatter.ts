@@ -14,6 +14,8 @@ import { getHourCycle, getLocaleTag } from './device-locale';
 
 export type Unit = ConvertibleUnit | 'kcal' | 'g';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const DATE_STYLES = {
   day: { day: 'numeric' },
   weekday: { weekday: 'short' },
@@ -63,7 +65,7 @@ export function createFormatter(t: TFunction, language: Language, units: UnitSys
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
   function appendUnit(valueText: string, unit: Unit): string {
-    return `${valueText} ${t(`units.${unit}`)}`;
+    return valueText + NO_BREAK_SPACE + t(`units.${unit}`);
   }
 
   function formatQuantityValue(metricValue: number, quantity: Quantity): string {

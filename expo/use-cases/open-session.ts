@@ -43,7 +43,7 @@ export async function openSession(runtime: AppRuntime, accountId: string): Promi
     api,
     database,
     healthCache,
-    syncScheduler: createSyncScheduler((onProgress) => runSync({ api, database }, onProgress)),
+    syncScheduler: createSyncScheduler((options) => runSync({ api, database }, options)),
     calendarStore: createCalendarStore(),
   };
 }

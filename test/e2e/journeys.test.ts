@@ -57,7 +57,7 @@ it('logs a typed meal with a corrected portion', async () => {
   await fillField(page, 'Amount', '200');
   await pressButton(page, 'Save');
 
-  await expectCalorieRing(page).toMatch(/^Eaten 390 kcal/);
+  await expectCalorieRing(page).toMatch(/^Eaten 390\skcal/);
 });
 
 it('logs a meal from a photo', async () => {
@@ -71,7 +71,7 @@ it('logs a meal from a photo', async () => {
   await pressButton(page, 'Estimate');
   await pressButton(page, 'Save');
 
-  await expectCalorieRing(page).toMatch(/^Eaten 555 kcal/);
+  await expectCalorieRing(page).toMatch(/^Eaten 555\skcal/);
 });
 
 it('keeps offline input through a restart and estimates it later', async () => {
@@ -87,7 +87,7 @@ it('keeps offline input through a restart and estimates it later', async () => {
   await page.getByRole('heading', { name: 'Review estimate' }).waitFor();
   await pressButton(page, 'Save');
 
-  await expectCalorieRing(page).toMatch(/^Eaten 235 kcal/);
+  await expectCalorieRing(page).toMatch(/^Eaten 235\skcal/);
 });
 
 it('shows a saved meal on a new phone', async () => {
@@ -100,7 +100,7 @@ it('shows a saved meal on a new phone', async () => {
   const newPhone = await openPhone();
   await signIn(newPhone, devCommand, email);
 
-  await expectCalorieRing(newPhone).toMatch(/^Eaten 235 kcal/);
+  await expectCalorieRing(newPhone).toMatch(/^Eaten 235\skcal/);
 });
 
 it('opens a family of four with the demo login', async () => {

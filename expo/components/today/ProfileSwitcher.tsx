@@ -35,20 +35,21 @@ function ProfileOption({ profile }: { profile: Profile }): ReactNode {
       onPress={() => setPreferences({ activeProfileId: profile.id })}
       style={styles.option}
     >
-      <Avatar name={profile.name} color={profile.color} isSelected={isActive} />
-      {hasBadge && (
-        <View style={[styles.badge, { backgroundColor: colors.ai, borderColor: colors.page }]} />
-      )}
-      {isActive && (
-        <Text
-          variant="subheading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
-          style={styles.name}
-        >
-          {profile.name}
-        </Text>
-      )}
+      <View>
+        <Avatar name={profile.name} color={profile.color} isSelected={isActive} />
+        {hasBadge && (
+          <View style={[styles.badge, { backgroundColor: colors.ai, borderColor: colors.page }]} />
+        )}
+      </View>
+      <Text
+        variant={isActive ? 'captionStrong' : 'caption'}
+        color={isActive ? 'text' : 'textSecondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+        style={styles.name}
+      >
+        {profile.name}
+      </Text>
     </Touchable>
   );
 }
@@ -57,7 +58,7 @@ export function ProfileSwitcher(): ReactNode {
   const { t } = useTranslation();
   const profiles = useProfiles();
   return (
-    <Row style={styles.bar}>
+    <Row align="flex-start" style={styles.bar}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <Row role="radiogroup" aria-label={t('today.activeProfile')} style={styles.options}>
           {profiles.map((profile) => (
@@ -77,16 +78,16 @@ export function ProfileSwitcher(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.sm, paddingRight: spacing.sm },
-  options: { paddingLeft: spacing.md },
-  option: { flexDirection: 'row', alignItems: 'center' },
+  options: { paddingLeft: spacing.sm },
+  option: { alignItems: 'center', paddingHorizontal: spacing.sm },
   badge: {
     position: 'absolute',
-    top: 2,
-    right: 4,
+    top: 0,
+    right: 0,
     width: 16,
     height: 16,
     borderWidth: 2,
     borderRadius: radii.full,
   },
-  name: { maxWidth: 140, marginLeft: spacing.sm, marginRight: spacing.md },
+  name: { maxWidth: 96 },
 });
