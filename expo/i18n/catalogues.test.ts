@@ -1,5 +1,5 @@
-import en from '@/locales/en';
-import uk from '@/locales/uk';
+import en from '@/locales/en.json';
+import uk from '@/locales/uk.json';
 
 import { createI18n } from './create-i18n';
 

@@ -4,8 +4,8 @@ import 'intl-pluralrules';
 import type { Language } from '@miska/core/language';
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import en from '@/locales/en';
-import uk from '@/locales/uk';
+import en from '@/locales/en.json';
+import uk from '@/locales/uk.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

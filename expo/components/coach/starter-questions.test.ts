@@ -1,8 +1,8 @@
 import { classifyQuestion } from '@miska/core/coach/classify-question';
 import { isWeightLossQuestion } from '@miska/core/coach/is-weight-loss-question';
 
-import en from '@/locales/en';
-import uk from '@/locales/uk';
+import en from '@/locales/en.json';
+import uk from '@/locales/uk.json';
 
 const STARTER_QUESTIONS = [en, uk].flatMap((catalogue) => Object.values(catalogue.coach.starters));
 
