@@ -61,3 +61,12 @@ it('focuses no field of a draft that can be estimated', async () => {
 
   expect(getFocusedFieldProps()).toBeUndefined();
 });
+
+it('focuses Calories after Enter manually with a description', async () => {
+  await openLogMeal();
+  await typeMeal();
+
+  await pressControl('Enter manually');
+
+  expect(getFocusedFieldProps()).toHaveProperty('aria-label', 'Calories');
+});

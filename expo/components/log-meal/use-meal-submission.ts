@@ -36,6 +36,10 @@ function openEditor(draft: Meal): void {
   router.replace(`/meals/${draft.id}/edit`);
 }
 
+function openManualEntry(draft: Meal): void {
+  router.replace(`/meals/${draft.id}/edit?entry=manual`);
+}
+
 /** Estimate and manual entry. Both store the draft first. */
 export function useMealSubmission(
   input: MealInput,
@@ -49,7 +53,7 @@ export function useMealSubmission(
   const estimate = useAiAction({
     perform: (draft: Meal) => estimateDraft(session, draft),
     onSuccess: openEditor,
-    onRefusal: openEditor,
+    onRefusal: openManualEntry,
     onError: handleError,
   });
 
@@ -90,7 +94,7 @@ export function useMealSubmission(
 
   return {
     estimateMeal: () => submitDraft(requestEstimate),
-    enterManually: () => submitDraft(openEditor),
+    enterManually: () => submitDraft(openManualEntry),
     isBusy: storage.isPending || estimate.isPending,
     isEstimating: estimate.isPending,
     errorText: lastError?.contentKey === input.contentKey ? lastError.text : null,
