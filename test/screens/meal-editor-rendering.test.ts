@@ -10,10 +10,10 @@ const TWENTY_ITEMS = Array.from({ length: 20 }, (_, index) =>
   buildFoodItem({ name: `Food ${index + 1}` }),
 );
 
-const SUMMARY_TEXTS = ['Food 7', '10 g · P1 C0 F1', '16 kcal'];
+const SUMMARY_TEXTS = ['Food 7', '10\u00a0g · P1 C0 F1', '16\u00a0kcal'];
 const FIELD_TEXTS = ['Name', 'Calories', 'Amount', 'Protein', 'Carbs', 'Fat', 'kcal', 'g'];
 const BUTTON_TEXTS = ['50 g', '100 g', '150 g', '200 g', 'Delete item'];
-const TOTALS_TEXTS = ['Total weight', '2,961 kcal', 'P248 C19 F210'];
+const TOTALS_TEXTS = ['Total weight', '2,961\u00a0kcal', 'P248 C19 F210'];
 
 // Every row, section and screen renders a Text, so the rendered texts identify what re-rendered.
 it.each([
