@@ -75,6 +75,15 @@ describe('the iOS project', () => {
     expect(getBuildSettings(targetName).PRODUCT_BUNDLE_IDENTIFIER).toBe(expectedBundleId);
   });
 
+  it('writes a source map in a release build', () => {
+    const { buildConfigurations } = getTarget('Miska').props.buildConfigurationList.props;
+    const release = buildConfigurations.find(({ props }) => props.name === 'Release');
+
+    expect(release.props.buildSettings.SOURCEMAP_FILE).toBe(
+      '$(DERIVED_FILE_DIR)/main.jsbundle.map',
+    );
+  });
+
   it('pairs the watch app with the phone app', () => {
     expect(getBuildSettings('MiskaWatch')).toMatchObject({
       INFOPLIST_KEY_WKCompanionAppBundleIdentifier: 'app.miska',
