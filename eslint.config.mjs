@@ -37,7 +37,11 @@ export default defineConfig(
   expoConfig,
   {
     settings: {
-      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+      'import/resolver': {
+        // A workspace is a symlink in node_modules, and the zones match only its real path.
+        node: { preserveSymlinks: false },
+        typescript: { project: 'tsconfig.json' },
+      },
       'import/internal-regex': '^@/',
       'import/ignore': ['node_modules'],
     },
