@@ -10,13 +10,16 @@ export const signInCodeSchema = z
   .overwrite((code) => code.replace(/\s/g, ''))
   .regex(/^\d{6}$/);
 
+/** A phone can report a time zone that the server does not know, and must still sign in. */
+const signInTimeZoneSchema = z.string().max(64).pipe(timeZoneSchema.catch('UTC'));
+
 export const codeRequestSchema = z.object({ email: emailSchema, language: languageSchema });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const verifyRequestSchema = z.object({
   email: emailSchema,
   code: signInCodeSchema,
-  timeZone: timeZoneSchema,
+  timeZone: signInTimeZoneSchema,
 });
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
@@ -25,7 +28,7 @@ export const appleRequestSchema = z.object({
   authorizationCode: z.string().min(1).max(1024),
   /** The raw value. Apple receives its SHA-256. */
   nonce: z.string().min(1).max(256),
-  timeZone: timeZoneSchema,
+  timeZone: signInTimeZoneSchema,
 });
 export type AppleRequest = z.infer<typeof appleRequestSchema>;
 

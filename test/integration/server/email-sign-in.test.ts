@@ -12,8 +12,8 @@ async function receiveCode(server, email = createUniqueEmail(), language = 'en')
   return { email, code: server.smtp.getLatestCode(email) };
 }
 
-function verifyCode(server, { email, code }) {
-  return server.anonymous.post('/auth/verify', { email, code, timeZone: 'Europe/Kyiv' });
+function verifyCode(server, { email, code, timeZone = 'Europe/Kyiv' }) {
+  return server.anonymous.post('/auth/verify', { email, code, timeZone });
 }
 
 function verifyWrongCode(server, { email, code }) {
@@ -34,6 +34,14 @@ describe('a sign-in code', () => {
       timeZone: 'Europe/Kyiv',
       aiUsage: { used: 0, limit: 5 },
     });
+  });
+
+  test('signs in with UTC from an unknown time zone', async ({ server }) => {
+    const credentials = await receiveCode(server);
+
+    const response = await verifyCode(server, { ...credentials, timeZone: 'GMT+02:00' });
+
+    expect(response.body.account.timeZone).toBe('UTC');
   });
 
   test('is mailed in the requested language', async ({ server }) => {
