@@ -43,7 +43,9 @@ async function completeSignIn(
     preferencesStore.setState({ activeProfileId });
   }
   preferencesStore.setState({ onboardingChoices: {} });
-  authStore.setState({ accountId: account.id, signOutReason: null });
+  // A server backup can restore a deleted account, whose watch messages must then be kept again.
+  const erasedAccountIds = authStore.getState().erasedAccountIds.filter((id) => id !== account.id);
+  authStore.setState({ accountId: account.id, signOutReason: null, erasedAccountIds });
 }
 
 export async function signInWithCode(
