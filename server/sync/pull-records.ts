@@ -4,7 +4,7 @@ import type { Database } from '../db/database';
 import { accounts } from '../db/schema';
 import { ApiError } from '../http/api-error';
 
-/** A phone applies a page in one synchronous transaction, so a page must stay small. */
+/** A phone parses a page's JSON in one synchronous call, so a page must stay small. */
 const MAX_PAGE_RECORD_COUNT = 1000;
 
 /** pg returns a bigint as a string. The last two columns are `null` on an empty page. */

@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { TokenStorage } from './token-storage';
 
-/** Readable when a watch message launches the app on a locked phone, and never restored to another. */
+/** Readable when a watch message resumes the app on a locked phone, and never restored to another. */
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 function getTokenKey(accountId: string): string {
