@@ -23,6 +23,7 @@ export const syncRecordSchema = z.discriminatedUnion('type', [
 ]);
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 export type RecordType = SyncRecord['type'];
+export const RECORD_TYPES = syncRecordSchema.options.map(({ shape }) => shape.type.value);
 export type RecordData<Type extends RecordType> = NonNullable<
   Extract<SyncRecord, { type: Type }>['data']
 >;

@@ -16,7 +16,7 @@ export interface DailyTotal {
   value: number;
 }
 
-export interface HealthSamples {
+interface HealthSamples {
   stepTotals: DailyTotal[];
   activeKcalTotals: DailyTotal[];
   asleepIntervals: TimeInterval[];

@@ -7,7 +7,7 @@ export interface NumberRange {
 
 export type NumberErrorCode = 'required' | 'notANumber' | 'ambiguous' | 'outOfRange';
 
-export type ParsedNumber =
+type ParsedNumber =
   { isValid: true; value: number } | { isValid: false; errorCode: NumberErrorCode };
 
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;

@@ -1,6 +1,6 @@
 import type { ItemAmounts } from './item-form';
 
-export type PlausibilityHint = 'macrosExceedWeight' | 'kcalExceedWeight' | 'kcalDifferFromMacros';
+type PlausibilityHint = 'macrosExceedWeight' | 'kcalExceedWeight' | 'kcalDifferFromMacros';
 
 /** Pure fat, the densest food, has 9 kcal per gram. */
 const MAX_KCAL_PER_GRAM = 9.1;

@@ -31,7 +31,7 @@ export const profileDataSchema = z.object({
   color: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
   createdAt: instantSchema,
 });
-export type ProfileData = z.infer<typeof profileDataSchema>;
+type ProfileData = z.infer<typeof profileDataSchema>;
 
 export interface Profile extends ProfileData {
   id: string;

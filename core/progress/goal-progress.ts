@@ -7,7 +7,7 @@ export interface GoalProgress {
   remaining: number;
 }
 
-export type CalorieBand = 'withinGoal' | 'overGoal' | 'farOverGoal';
+type CalorieBand = 'withinGoal' | 'overGoal' | 'farOverGoal';
 
 /** Returns `null` for a `target` of 0, which means that there is no goal. */
 export function calculateGoalProgress(amount: number, target: number): GoalProgress | null {

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@miska/core/contract/error';
 
 /** `no_connection` covers an unreachable server and a timeout. */
-export type ApiErrorCode = ErrorCode | 'no_connection';
+type ApiErrorCode = ErrorCode | 'no_connection';
 
 export class ApiError extends Error {
   constructor(

@@ -2,6 +2,7 @@ import type { PushResult, SyncRecord } from '@miska/core/contract/sync';
 import { and, count, eq, isNull, type SQL } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { toSyncRecord } from './record-row';
 import { records } from './schema';
 
 const isPushable = and(eq(records.isDirty, true), isNull(records.rejectionCode));
@@ -12,10 +13,7 @@ function selectSyncRecords(
   limit: number,
 ): SyncRecord[] {
   const rows = database.orm.select().from(records).where(condition).limit(limit).all();
-  return rows.map(
-    ({ type, id, profileId, updatedAtMs, data }) =>
-      ({ type, id, profileId, updatedAt: new Date(updatedAtMs).toISOString(), data }) as SyncRecord,
-  );
+  return rows.map(toSyncRecord);
 }
 
 /** Profiles go in a batch of their own, first: the server rejects a record of an unknown profile. */

@@ -1,6 +1,7 @@
 import { and, count, gt, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { toSyncRecord } from './record-row';
 import { coachMessages, drafts, records } from './schema';
 
 const BATCH_SIZE = 500;
@@ -33,11 +34,7 @@ export function generateRecordBatches({ orm }: Database): Generator<object[]> {
       .orderBy(rowId)
       .limit(BATCH_SIZE)
       .all()
-      .map((row) => {
-        const { type, id, profileId, updatedAtMs, data } = row.record;
-        const updatedAt = new Date(updatedAtMs).toISOString();
-        return { rowId: row.rowId, entry: { type, id, profileId, updatedAt, data } };
-      }),
+      .map((row) => ({ rowId: row.rowId, entry: toSyncRecord(row.record) })),
   );
 }
 

@@ -3,11 +3,10 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { toJsonList } from './json-list';
+import type { RecordRow } from './record-row';
 import { storeRecords } from './record-writes';
 import { records } from './schema';
 import { updateSyncState } from './sync-state';
-
-type RecordRow = typeof records.$inferSelect;
 
 /** Leaves of a deleted profile's content what `eraseProfileContent` would: the meals' tombstones. */
 function omitErasedContent(database: Database, pulledRecords: SyncRecord[]): SyncRecord[] {

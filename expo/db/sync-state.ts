@@ -1,7 +1,7 @@
 import type { Database } from './database';
 import { records, SINGLE_ROW_ID, syncState } from './schema';
 
-export type SyncState = Omit<typeof syncState.$inferSelect, 'id'>;
+type SyncState = Omit<typeof syncState.$inferSelect, 'id'>;
 
 const INITIAL_STATE: SyncState = {
   epoch: null,

@@ -1,3 +1,4 @@
+import { RECORD_TYPES } from '@miska/core/contract/sync';
 import { useStore } from 'zustand';
 
 import type { Resource } from '@/db/database';
@@ -9,14 +10,7 @@ import type { SyncStatus } from '@/sync/sync-scheduler';
 
 import { useDatabaseQuery } from './database';
 
-const SYNC_RESOURCES: Resource[] = [
-  'syncState',
-  'profile',
-  'goal',
-  'meal',
-  'waterEntry',
-  'measurement',
-];
+const SYNC_RESOURCES: Resource[] = ['syncState', ...RECORD_TYPES];
 
 export function useSyncStatus(): SyncStatus {
   return useStore(useSession().syncScheduler.statusStore);

@@ -12,7 +12,7 @@ import type { TFunction } from 'i18next';
 
 import { getHourCycle, getLocaleTag } from './device-locale';
 
-export type Unit = ConvertibleUnit | 'kcal' | 'g';
+type Unit = ConvertibleUnit | 'kcal' | 'g';
 
 const NO_BREAK_SPACE = '\u00a0';
 

@@ -1,3 +1,4 @@
+import { RECORD_TYPES } from '@miska/core/contract/sync';
 import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { DatabaseChange, Resource } from '@/db/database';
@@ -9,14 +10,7 @@ import { receiveWatchMessages } from '@/use-cases/receive-watch-messages';
 
 import { runInBackground } from './run-in-background';
 
-const SYNCED_RESOURCES: Resource[] = [
-  'account',
-  'profile',
-  'goal',
-  'meal',
-  'waterEntry',
-  'measurement',
-];
+const SYNCED_RESOURCES: Resource[] = ['account', ...RECORD_TYPES];
 const SNAPSHOT_RESOURCES: Resource[] = ['profile', 'goal', 'meal', 'waterEntry', 'watchReceipt'];
 const RESOURCES_WITH_FILES: Resource[] = ['meal', 'draft'];
 

@@ -4,7 +4,7 @@ import type { UnitSystem } from '@miska/core/units/units';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
-export type OnboardingStep = 'welcome' | 'disclaimer' | 'consent' | 'complete';
+type OnboardingStep = 'welcome' | 'disclaimer' | 'consent' | 'complete';
 
 /** The settings of this phone. Another phone of the same account has its own. */
 export interface Preferences {

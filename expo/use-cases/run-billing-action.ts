@@ -9,7 +9,7 @@ import type { Session } from './open-session';
 export type BillingAction =
   { kind: 'purchase'; offerId: string } | { kind: 'restore' } | { kind: 'manage' };
 
-export interface BillingResult {
+interface BillingResult {
   /** The server has confirmed an active subscription of the store account. */
   isSubscribed: boolean;
 }

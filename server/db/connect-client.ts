@@ -1,8 +1,6 @@
 import { Client } from 'pg';
 
-import { ignoreErrorEvent } from './database';
-
-const CONNECTION_TIMEOUT_MS = 5000;
+import { CONNECTION_TIMEOUT_MS, ignoreErrorEvent } from './database';
 
 /** Opens one connection with no statement timeout. A failure's message holds no password. */
 export async function connectClient(databaseUrl: string): Promise<Client> {

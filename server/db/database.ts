@@ -3,7 +3,7 @@ import { Pool } from 'pg';
 
 import { isConnectionError } from './connection-error';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+export const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 15_000;
 
 export type Database = NodePgDatabase & { $client: Pool };

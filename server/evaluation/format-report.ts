@@ -26,7 +26,9 @@ function formatShare(count: number, totalCount: number): string {
 
 /** Uses the nearest-rank method. */
 function formatLatency(estimates: CaseEstimate[], percentile: number): string {
-  const latenciesMs = estimates.map(({ latencyMs }) => latencyMs).sort((a, b) => a - b);
+  const latenciesMs = estimates
+    .map(({ latencyMs }) => latencyMs)
+    .sort((first, second) => first - second);
   const rank = Math.ceil((percentile * latenciesMs.length) / 100);
   return `${latenciesMs[rank - 1]?.toFixed(0)} ms`;
 }

@@ -8,7 +8,7 @@ import { FakeDateTimePicker } from './date-time-picker.fake';
 import { createFakeFileExporter, type FakeFileExporter } from './file-exporter.fake';
 import { createFakeFileStorage, type FakeFileStorage } from './file-storage.fake';
 import { createFakeHealthReader, type FakeHealthReader } from './health-reader.fake';
-import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './key-value-storage.fake';
+import { createFakeKeyValueStorage } from './key-value-storage.fake';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './network-monitor.fake';
 import { createFakePhotoPicker, type FakePhotoPicker } from './photo-picker.fake';
 import { createFakeTokenStorage, type FakeTokenStorage } from './token-storage.fake';
@@ -18,7 +18,6 @@ import { createFakeWatchBridge, type FakeWatchBridge } from './watch-bridge.fake
 export interface FakeServices extends AppServices {
   databaseStorage: FakeDatabaseStorage;
   fileStorage: FakeFileStorage;
-  keyValueStorage: FakeKeyValueStorage;
   tokenStorage: FakeTokenStorage;
   networkMonitor: FakeNetworkMonitor;
   billing: FakeBilling;

@@ -1,10 +1,6 @@
 import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 
-export interface FakeKeyValueStorage extends KeyValueStorage {
-  listKeys(): string[];
-}
-
-export function createFakeKeyValueStorage(): FakeKeyValueStorage {
+export function createFakeKeyValueStorage(): KeyValueStorage {
   const values = new Map<string, string>();
 
   return {
@@ -15,6 +11,5 @@ export function createFakeKeyValueStorage(): FakeKeyValueStorage {
     removeItem(key) {
       values.delete(key);
     },
-    listKeys: () => [...values.keys()],
   };
 }

@@ -4,7 +4,7 @@ import { type SignInResponse, signInResponseSchema } from '@miska/core/contract/
 
 import type { SmtpMock } from './smtp-mock';
 
-interface ApiResponse {
+export interface ApiResponse {
   status: number;
   headers: Headers;
   /** The parsed JSON, or `undefined` for an empty body. */

@@ -6,7 +6,7 @@ export const MAX_CAPTURE_DURATION_MS = 60_000;
 export type VoiceFailureReason =
   'permissionDenied' | 'languageUnavailable' | 'noSpeech' | 'unknown';
 
-export type VoiceFailure = { status: 'failed'; reason: VoiceFailureReason };
+type VoiceFailure = { status: 'failed'; reason: VoiceFailureReason };
 export type TranscriptionResult = { status: 'transcribed'; transcript: string } | VoiceFailure;
 /** `uri` is a temporary file. `FileStorage` imports or deletes it. */
 export type RecordingResult = { status: 'recorded'; uri: string } | VoiceFailure;

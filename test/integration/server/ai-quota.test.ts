@@ -6,6 +6,7 @@ import {
   countOutcomes,
   ESTIMATE_REQUEST,
   getAiUsage,
+  requestEstimate,
   runInParallel,
   setPlan,
   signInWithConsent,
@@ -17,10 +18,6 @@ import {
 // UTC+14 and UTC-11: the date in the first is always later than in the second.
 const EASTERN_TIME_ZONE = 'Pacific/Kiritimati';
 const WESTERN_TIME_ZONE = 'Pacific/Pago_Pago';
-
-function requestEstimate(client) {
-  return client.post('/ai/estimate', ESTIMATE_REQUEST);
-}
 
 function requestEstimates(client, count) {
   return runInParallel(count, () => requestEstimate(client));

@@ -3,8 +3,8 @@ import { MOCK_ESTIMATE_ITEMS, sendCompletion, sendJsonReply } from '@test/server
 import { describe, expect } from 'vitest';
 
 import {
-  ESTIMATE_REQUEST,
   getAiUsage,
+  requestEstimate,
   signInWithConsent,
   startServerForTest,
   test,
@@ -13,10 +13,6 @@ import {
 const [EGGS] = MOCK_ESTIMATE_ITEMS;
 const VALID_CONTENT = JSON.stringify({ items: [EGGS] });
 const LLM_FAILED = { status: 502, body: { code: 'llm_failed' } };
-
-function requestEstimate(client, overrides = {}) {
-  return client.post('/ai/estimate', { ...ESTIMATE_REQUEST, ...overrides });
-}
 
 describe('an estimate', () => {
   test('returns the items and counts one action', async ({ client }) => {

@@ -2,7 +2,7 @@ import { createDevReceipt } from '@dev/server/dev-receipt';
 import { accountSchema, type AiUsage } from '@miska/core/contract/account';
 import { errorResponseSchema } from '@miska/core/contract/error';
 import type { Plan } from '@miska/core/plans/plan';
-import type { ApiClient, SignedInClient } from '@test/server/api-client';
+import type { ApiClient, ApiResponse, SignedInClient } from '@test/server/api-client';
 import { startTestServer, type TestServer } from '@test/server/start-test-server';
 import { test as baseTest, onTestFinished, vi } from 'vitest';
 
@@ -57,6 +57,10 @@ export async function setPlan(
   expiresAt: string | null = null,
 ): Promise<void> {
   await client.post('/account/plan', { receipt: createDevReceipt({ plan, expiresAt }) });
+}
+
+export function requestEstimate(client: ApiClient, overrides?: object): Promise<ApiResponse> {
+  return client.post('/ai/estimate', { ...ESTIMATE_REQUEST, ...overrides });
 }
 
 export async function getAiUsage(client: ApiClient): Promise<AiUsage> {

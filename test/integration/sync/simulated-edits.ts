@@ -38,7 +38,7 @@ export interface Edit {
   mealIndex: number;
 }
 
-export interface EditContext {
+interface EditContext {
   database: Database;
   /** The meals for which this phone can still run Undo. */
   deletedMeals: Meal[];

@@ -7,6 +7,7 @@ import { isNotNull } from 'drizzle-orm';
 import { createAccountApi } from '@/api/account-api';
 import { ApiError } from '@/api/api-error';
 import { storeAccount } from '@/db/account-cache';
+import { toSyncRecord } from '@/db/record-row';
 import { records } from '@/db/schema';
 import { runSync } from '@/sync/run-sync';
 import type { SyncContext } from '@/sync/sync-context';
@@ -65,8 +66,5 @@ export function listLiveRecords({ database }: SyncPhone): SyncRecord[] {
     .where(isNotNull(records.data))
     .orderBy(records.id)
     .all();
-  return rows.map(
-    ({ type, id, profileId, updatedAtMs, data }) =>
-      ({ type, id, profileId, updatedAt: new Date(updatedAtMs).toISOString(), data }) as SyncRecord,
-  );
+  return rows.map(toSyncRecord);
 }
