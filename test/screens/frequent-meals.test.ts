@@ -80,6 +80,20 @@ describe('the chips on Today', () => {
     expect(listMealsOn(phone, TODAY)).toHaveLength(1);
   });
 
+  it('log once if a slow render delays the second tap of a double tap', async () => {
+    const phone = await renderWithMeals([SOUP]);
+    const chip = screen.getByRole('button', { name: /^Repeat Soup/ });
+
+    fireEvent.press(chip);
+    // A blocked JS thread: the clock advances and no timer runs.
+    const nowSpy = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 1000);
+    fireEvent.press(chip);
+    nowSpy.mockRestore();
+    await flushPendingWork();
+
+    expect(listMealsOn(phone, TODAY)).toHaveLength(1);
+  });
+
   it('keep their order after a tap', async () => {
     await renderWithMeals([SOUP, SALAD]);
 
