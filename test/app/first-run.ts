@@ -1,10 +1,13 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/form/use-double-tap-guard';
+
 import { SIGN_IN_CODE } from './mock-backend';
-import { fillField, pressControl } from './render-app';
+import { advanceTime, fillField, pressControl } from './render-app';
 
 export async function acceptDisclaimer(): Promise<void> {
   await pressControl('Continue');
   await pressControl('I understand', 'checkbox');
   await pressControl('Continue');
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 export async function completeOnboarding(): Promise<void> {

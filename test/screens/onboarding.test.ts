@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { acceptDisclaimer, completeOnboarding, signInByEmail } from '@test/app/first-run';
 import { API_URL, backend } from '@test/app/mock-backend';
 import { pressControl, renderApp, restartApp } from '@test/app/render-app';
@@ -20,6 +20,17 @@ it('requires the disclaimer tick', async () => {
   await pressControl('Continue');
 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+it('stops at the consent step after a double tap on Continue', async () => {
+  await renderApp(createFakeServices(API_URL));
+  await pressControl('Continue');
+  await pressControl('I understand', 'checkbox');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressControl('Continue');
+
+  expect(screen.getByRole('switch', { name: 'Allow AI processing' })).toBeOnTheScreen();
 });
 
 it('resumes at the first unfinished step, with consent off', async () => {

@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConsentDetails } from '@/components/ai/ConsentDetails';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/form/use-double-tap-guard';
 import { Card } from '@/design-system/Card';
 import { ListSection } from '@/design-system/ListSection';
 import { SwitchRow } from '@/design-system/SwitchRow';
@@ -15,6 +16,13 @@ export function ConsentStep(): ReactNode {
   const choices = usePreference('onboardingChoices');
   const setPreferences = useSetPreferences();
 
+  // The previous step's Continue has the same position, so a double tap would skip this step.
+  const [canContinue, setCanContinue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanContinue(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   function completeOnboarding(): void {
     const aiConsentAt = hasConsent ? new Date().toISOString() : null;
     setPreferences({ onboardingStep: 'complete', onboardingChoices: { ...choices, aiConsentAt } });
@@ -25,6 +33,7 @@ export function ConsentStep(): ReactNode {
       stepNumber={3}
       title={t('onboarding.consent.title')}
       text={t('onboarding.consent.text')}
+      canContinue={canContinue}
       onContinue={completeOnboarding}
       onBack={() => setPreferences({ onboardingStep: 'disclaimer' })}
     >
