@@ -47,6 +47,17 @@ it('asks an adult for what it lacks, and saves the answers with the goals', asyn
   ]);
 });
 
+it('keeps the suggestion if the second tap on Continue hits Cancel', async () => {
+  await openNewProfile('');
+  await pressControl('Suggest goals');
+  await fillField('Year of birth', '2019');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressControl('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Use these goals' })).toBeOnTheScreen();
+});
+
 it('adds the height that it asked for to an existing profile', async () => {
   const { services, database, profile } = await createOfflinePhone();
   updateProfile(database, { ...profile, heightCm: null });
