@@ -17,9 +17,9 @@ export function ConsentStep(): ReactNode {
   const setPreferences = useSetPreferences();
 
   // The previous step's Continue has the same position, so a double tap would skip this step.
-  const [canContinue, setCanContinue] = useState(false);
+  const [isDoubleTapPossible, setIsDoubleTapPossible] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setCanContinue(true), DOUBLE_TAP_INTERVAL_MS);
+    const timer = setTimeout(() => setIsDoubleTapPossible(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -33,7 +33,7 @@ export function ConsentStep(): ReactNode {
       stepNumber={3}
       title={t('onboarding.consent.title')}
       text={t('onboarding.consent.text')}
-      canContinue={canContinue}
+      canContinue={hasConsent || !isDoubleTapPossible}
       onContinue={completeOnboarding}
       onBack={() => setPreferences({ onboardingStep: 'disclaimer' })}
     >
