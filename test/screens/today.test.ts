@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { backend } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
 import { advanceTime, pressControl, renderApp, setAppState } from '@test/app/render-app';
@@ -113,6 +113,34 @@ it('scrolls to the top when a day is selected', async () => {
   await pressControl(/^Monday/, 'radio');
 
   expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+});
+
+describe('a 250-point profile row', () => {
+  async function selectProfileAt(x) {
+    const { services, database } = await createSignedInPhone();
+    addSecondProfile(database);
+    await renderApp(services);
+    fireEvent(screen.getByLabelText('Active profile'), 'layout', {
+      nativeEvent: { layout: { width: 250 } },
+    });
+    fireEvent(screen.getByRole('radio', { name: 'Dad' }), 'layout', {
+      nativeEvent: { layout: { x, width: 60 } },
+    });
+    jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+    await pressControl('Dad', 'radio');
+  }
+
+  it('scrolls to an active profile beyond its edge', async () => {
+    await selectProfileAt(300);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 110 });
+  });
+
+  it('keeps its offset if the active profile is visible', async () => {
+    await selectProfileAt(100);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 0 });
+  });
 });
 
 describe('with three drafts', () => {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/design-system/Avatar';
 import { IconButton } from '@/design-system/IconButton';
@@ -17,7 +17,14 @@ import { useSetPreferences } from '@/hooks/preferences';
 import { useProfiles } from '@/hooks/profiles';
 import { useActiveProfile } from '@/providers/contexts';
 
-function ProfileOption({ profile }: { profile: Profile }): ReactNode {
+import { useScrollToSelected } from './use-scroll-to-selected';
+
+interface ProfileOptionProps {
+  profile: Profile;
+  onLayout: (layout: LayoutRectangle) => void;
+}
+
+function ProfileOption({ profile, onLayout }: ProfileOptionProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isActive = useActiveProfile().id === profile.id;
@@ -33,6 +40,7 @@ function ProfileOption({ profile }: { profile: Profile }): ReactNode {
       aria-checked={isActive}
       aria-valuetext={hasBadge ? t('today.draftCount', { count: draftCount }) : undefined}
       onPress={() => setPreferences({ activeProfileId: profile.id })}
+      onLayout={(event) => onLayout(event.nativeEvent.layout)}
       style={styles.option}
     >
       <View>
@@ -57,12 +65,17 @@ function ProfileOption({ profile }: { profile: Profile }): ReactNode {
 export function ProfileSwitcher(): ReactNode {
   const { t } = useTranslation();
   const profiles = useProfiles();
+  const { scrollViewProps, storeItemLayout } = useScrollToSelected(useActiveProfile().id);
   return (
     <Row align="flex-start" style={styles.bar}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView {...scrollViewProps} horizontal showsHorizontalScrollIndicator={false}>
         <Row role="radiogroup" aria-label={t('today.activeProfile')} style={styles.options}>
           {profiles.map((profile) => (
-            <ProfileOption key={profile.id} profile={profile} />
+            <ProfileOption
+              key={profile.id}
+              profile={profile}
+              onLayout={(layout) => storeItemLayout(profile.id, layout)}
+            />
           ))}
         </Row>
       </ScrollView>
