@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import {
   expireDeletedFiles,
   listStoredMeals,
@@ -6,7 +6,13 @@ import {
   storeFile,
 } from '@test/app/meal-editor';
 import { createSignedInPhone } from '@test/app/phone';
-import { fillField, flushPendingWork, pressControl, renderApp } from '@test/app/render-app';
+import {
+  advanceTime,
+  fillField,
+  flushPendingWork,
+  pressControl,
+  renderApp,
+} from '@test/app/render-app';
 import { buildFoodItem, buildMeal, buildMealTime, buildProfile } from '@test/fixtures/builders';
 import { TOAST } from '@test/fixtures/meal-form';
 
@@ -85,6 +91,36 @@ it('logs a past meal again to today', async () => {
     { localDate: '2027-01-07' },
   ]);
   expect(screen.getByLabelText(/^Eaten 235 kcal/)).toBeOnTheScreen();
+});
+
+describe('after Save in the editor', () => {
+  beforeEach(async () => {
+    await renderDetail();
+    await pressControl('Edit');
+    await pressControl('½', 'radio');
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await advanceTime();
+  });
+
+  it('ignores the second tap of a double tap on Log again', async () => {
+    await pressControl('Log again');
+
+    expect(listStoredMeals(phone)).toHaveLength(1);
+  });
+
+  it('ignores the second tap of a double tap on Edit', async () => {
+    await pressControl('Edit');
+
+    expect(screen.queryByText('Edit meal')).not.toBeOnTheScreen();
+  });
+
+  it('accepts a later tap on Edit', async () => {
+    await advanceTime(1000);
+
+    await pressControl('Edit');
+
+    expect(screen.getByText('Edit meal')).toBeOnTheScreen();
+  });
 });
 
 it('logs one copy when Log again is pressed twice', async () => {

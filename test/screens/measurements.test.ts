@@ -34,6 +34,16 @@ function listStoredMeasurements() {
 }
 
 describe('adding', () => {
+  it('opens no new form if the second tap on Save hits Add measurement', async () => {
+    await renderMeasurements();
+    await addWeight('72');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Add measurement' }));
+    await flushPendingWork();
+
+    expect(screen.queryByText('New measurement')).not.toBeOnTheScreen();
+  });
+
   it.each(['72,5', '72.5', ' 72,5 '])('reads "%s" as 72.5 kg', async (text) => {
     await renderMeasurements();
 

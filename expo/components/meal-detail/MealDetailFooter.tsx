@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDoubleTapGuard } from '@/components/form/use-double-tap-guard';
+import { useRefocusTapGuard } from '@/components/form/use-refocus-tap-guard';
 import { navigateBack } from '@/components/layout/ScreenHeader';
 import { Button } from '@/design-system/Button';
 import { Row } from '@/design-system/Layout';
@@ -18,20 +19,18 @@ export function MealDetailFooter({ meal }: { meal: Meal }): ReactNode {
   const logAgain = useDoubleTapGuard((original: Meal) =>
     logCopy({ original, date: today }, { onSuccess: navigateBack }),
   );
+  const handleLogAgain = useRefocusTapGuard(() => logAgain(meal));
+  const handleEdit = useRefocusTapGuard(() => router.navigate(`/meals/${meal.id}/edit`));
   return (
     <Row gap="sm" canWrap>
       <Button
         label={t('mealDetail.logAgain')}
         variant="secondary"
         isDisabled={isPending || isSuccess}
-        onPress={() => logAgain(meal)}
+        onPress={handleLogAgain}
         style={styles.button}
       />
-      <Button
-        label={t('common.edit')}
-        onPress={() => router.navigate(`/meals/${meal.id}/edit`)}
-        style={styles.button}
-      />
+      <Button label={t('common.edit')} onPress={handleEdit} style={styles.button} />
     </Row>
   );
 }

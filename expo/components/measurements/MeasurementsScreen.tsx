@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRefocusTapGuard } from '@/components/form/use-refocus-tap-guard';
 import { ScreenFrame } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/design-system/Button';
@@ -26,6 +27,7 @@ export function MeasurementsScreen(): ReactNode {
   const profile = useActiveProfile();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const measurements = useRecentMeasurements(profile.id, limit);
+  const openNewMeasurement = useRefocusTapGuard(() => router.navigate('/measurements/new'));
 
   function loadNextPage(): void {
     if (measurements.length === limit) {
@@ -51,7 +53,7 @@ export function MeasurementsScreen(): ReactNode {
       <Button
         label={t('measurements.add')}
         icon={Plus}
-        onPress={() => router.navigate('/measurements/new')}
+        onPress={openNewMeasurement}
         style={[styles.addButton, { marginBottom: spacing.md + insets.bottom }]}
       />
     </ScreenFrame>
