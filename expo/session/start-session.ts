@@ -56,6 +56,7 @@ function subscribeToNewDay(session: Session): () => void {
   return session.calendarStore.subscribe((calendar, previousCalendar) => {
     if (calendar.today !== previousCalendar.today) {
       runInBackground(publishSnapshot, session);
+      runInBackground(refreshHealthDays, session);
     }
   });
 }

@@ -3,6 +3,7 @@ import { signInByEmail } from '@test/app/first-run';
 import { API_URL, backend, createErrorResponse, mockServer } from '@test/app/mock-backend';
 import { createSignedInPhone } from '@test/app/phone';
 import {
+  advanceTime,
   flushPendingWork,
   pressControl,
   renderApp,
@@ -86,6 +87,17 @@ describe('after connecting from Today', () => {
     await setAppState('active');
 
     expect(screen.getByText('9,100 / 8,000')).toBeOnTheScreen();
+  });
+
+  it('refreshes at midnight while the app stays open', async () => {
+    jest.setSystemTime(new Date('2027-01-07T23:59'));
+    await setAppState('active');
+    healthReader.setDays([{ ...HEALTH_DAY, date: '2027-01-08', steps: 12 }]);
+
+    await advanceTime(60_000);
+    await flushPendingWork();
+
+    expect(screen.getByText('12 / 8,000')).toBeOnTheScreen();
   });
 
   it('refreshes at start', async () => {
