@@ -14,7 +14,7 @@ import { getHourCycle, getLocaleTag } from './device-locale';
 
 type Unit = ConvertibleUnit | 'kcal' | 'g';
 
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 
 const DATE_STYLES = {
   day: { day: 'numeric' },

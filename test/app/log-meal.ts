@@ -5,7 +5,7 @@ import { API_URL, mockServer } from './mock-backend';
 import { createSignedInPhone, type Phone } from './phone';
 import { advanceTime, fillField, flushPendingWork, pressControl, renderApp } from './render-app';
 
-export const ESTIMATE_URL = `${API_URL}/ai/estimate`;
+const ESTIMATE_URL = `${API_URL}/ai/estimate`;
 
 export async function openLogMeal(
   ...phoneOptions: Parameters<typeof createSignedInPhone>

@@ -55,7 +55,7 @@ export function createErrorResponse(status: number, code: ErrorCode): Response {
 }
 
 /** Applies consent and quota as the server does, and adds the usage to `body`. */
-export function createAiResponse(body: object): Response {
+function createAiResponse(body: object): Response {
   const { aiConsentAt, aiUsage: previousUsage } = backend.account;
   if (aiConsentAt === null) {
     return createErrorResponse(403, 'consent_required');

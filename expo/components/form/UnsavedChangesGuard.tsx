@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
-import { navigateBack } from '@/components/layout/ScreenHeader';
+import { navigateBack } from '@/components/layout/navigate-back';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 
-import { navigateBack } from './ScreenHeader';
+import { navigateBack } from './navigate-back';
 
 /** Closes a screen whose record was deleted, on this phone or on another. */
 export function RedirectBack(): ReactNode {

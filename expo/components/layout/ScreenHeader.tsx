@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -10,21 +9,14 @@ import { Column, Row } from '@/design-system/Layout';
 import { Text } from '@/design-system/Text';
 import { spacing, TITLE_MAX_FONT_SCALE, TOUCH_TARGET_SIZE } from '@/design-system/tokens';
 
+import { navigateBack } from './navigate-back';
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   backIcon?: 'back' | 'close';
   onBack?: () => void;
   trailing?: ReactNode;
-}
-
-/** A screen that a deep link opened can have nothing under it. */
-export function navigateBack(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace('/');
-  }
 }
 
 /** The header of a pushed screen. */

@@ -9,7 +9,7 @@ import { hasErrorCode } from '@/api/api-error';
 import type { ConsentSheetProps } from '@/components/ai/ConsentSheet';
 import { useAiAction } from '@/components/ai/use-ai-action';
 import { useDoubleTapGuard } from '@/components/form/use-double-tap-guard';
-import { navigateBack } from '@/components/layout/ScreenHeader';
+import { navigateBack } from '@/components/layout/navigate-back';
 import { showToast } from '@/design-system/Toast';
 import { useIsConnected } from '@/hooks/network';
 import { useSession } from '@/providers/contexts';

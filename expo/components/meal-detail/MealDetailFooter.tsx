@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDoubleTapGuard } from '@/components/form/use-double-tap-guard';
 import { useRefocusTapGuard } from '@/components/form/use-refocus-tap-guard';
-import { navigateBack } from '@/components/layout/ScreenHeader';
+import { navigateBack } from '@/components/layout/navigate-back';
 import { Button } from '@/design-system/Button';
 import { Row } from '@/design-system/Layout';
 import { useCalendar } from '@/hooks/calendar';

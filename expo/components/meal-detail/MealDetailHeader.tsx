@@ -3,7 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack, ScreenHeader } from '@/components/layout/ScreenHeader';
+import { navigateBack } from '@/components/layout/navigate-back';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { IconButton } from '@/design-system/IconButton';
 import { useCalendar } from '@/hooks/calendar';
 import { useDeleteMeal } from '@/hooks/meals';

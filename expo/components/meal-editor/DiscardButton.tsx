@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/layout/ConfirmDialog';
-import { navigateBack } from '@/components/layout/ScreenHeader';
+import { navigateBack } from '@/components/layout/navigate-back';
 import { IconButton } from '@/design-system/IconButton';
 import { useDiscardDraft } from '@/hooks/meals';
 

@@ -11,12 +11,12 @@ import { SwipeToDelete } from '@/components/layout/SwipeToDelete';
 import { ListRow } from '@/design-system/ListRow';
 import { useCalendar } from '@/hooks/calendar';
 import { useDeleteMeasurement } from '@/hooks/measurements';
+import { NO_BREAK_SPACE } from '@/i18n/formatter';
 import { useFormatter } from '@/providers/contexts';
 
 import { formatMetricValue, getUnitLabel } from './metric-display';
 
 const SUBTITLE_METRICS = MEASUREMENT_METRICS.filter((metric) => metric !== 'weightKg');
-const NO_BREAK_SPACE = '\u00A0';
 
 export function MeasurementRow({ measurement }: { measurement: Measurement }): ReactNode {
   const { t } = useTranslation();

@@ -14,12 +14,11 @@ import { Row } from '@/design-system/Layout';
 import { ProgressBar } from '@/design-system/ProgressBar';
 import { Text } from '@/design-system/Text';
 import { usePreference } from '@/hooks/preferences';
+import { NO_BREAK_SPACE } from '@/i18n/formatter';
 import { useFormatter } from '@/providers/contexts';
 
 import { useLogWater } from './use-log-water';
 import { WaterAmountDialog } from './WaterAmountDialog';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface WaterCardProps {
   waterMl: number;
