@@ -35,6 +35,8 @@ export function registerAccountRoutes(
 ): void {
   server.route({
     ...ENDPOINTS.getAccount,
+    // Every sync calls this route. toAccountResponse names each field, so it needs no second check.
+    serializerCompiler: () => JSON.stringify,
     handler: (request) => toAccountResponse(getSession(request).account),
   });
 

@@ -9,16 +9,23 @@ type QuotaFields = Pick<
   'plan' | 'planExpiresAt' | 'timeZone' | 'aiPeriodStart' | 'aiUsedCount'
 >;
 
-/** Constructing a formatter is far slower than using one. */
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const MS_PER_MINUTE = 60_000;
+
+/** Intl is slow, and a time zone's date changes only at the start of a minute. */
+const datesByTimeZone = new Map<string, { epochMinute: number; date: LocalDate }>();
 
 function getDateInTimeZone(instant: Date, timeZone: string): LocalDate {
   // Time zone names ignore case, so the lower-case key bounds the size of the cache.
   const key = timeZone.toLowerCase();
+  const epochMinute = Math.floor(instant.getTime() / MS_PER_MINUTE);
+  const cachedEntry = datesByTimeZone.get(key);
+  if (cachedEntry?.epochMinute === epochMinute) {
+    return cachedEntry.date;
+  }
   // The Swedish date format is YYYY-MM-DD.
-  const formatter = formattersByTimeZone.get(key) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
-  formattersByTimeZone.set(key, formatter);
-  return formatter.format(instant);
+  const date = instant.toLocaleDateString('sv-SE', { timeZone });
+  datesByTimeZone.set(key, { epochMinute, date });
+  return date;
 }
 
 /** The period is the account's local day, unless the stored period is later. */
