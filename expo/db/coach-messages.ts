@@ -2,7 +2,7 @@ import type { CoachResponse } from '@miska/core/contract/coach';
 import { desc, eq } from 'drizzle-orm';
 
 import type { Database, DatabaseChange } from './database';
-import { findRecord } from './record-queries';
+import { hasProfile } from './record-queries';
 import { coachMessages } from './schema';
 
 const CHANGE: DatabaseChange = { resources: ['coachMessage'], origin: 'local' };
@@ -34,7 +34,7 @@ export function saveCoachExchange(
   profileId: string,
   { question, reply, isReferral }: CoachExchange,
 ): void {
-  if (!findRecord(database, 'profile', profileId)) {
+  if (!hasProfile(database, profileId)) {
     return;
   }
   const at = database.getNow().toISOString();

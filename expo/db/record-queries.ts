@@ -30,6 +30,11 @@ export function findRecord<Type extends RecordType>(
   return selectRecords(database, type, eq(records.id, id))[0] ?? null;
 }
 
+/** False for a deleted profile. */
+export function hasProfile(database: Database, profileId: string): boolean {
+  return findRecord(database, 'profile', profileId) !== null;
+}
+
 /** Without `range`, reads the profile's whole history of `type`. */
 export function listRecords<Type extends RecordType>(
   database: Database,

@@ -11,7 +11,7 @@ import { expireAttachments, restoreAttachments } from './attachments';
 import type { Database, DatabaseChange } from './database';
 import { toJsonList } from './json-list';
 import { eraseProfileContent } from './profile-erasure';
-import { findRecord } from './record-queries';
+import { hasProfile } from './record-queries';
 import { records } from './schema';
 
 /** Another phone can undo a deletion, and this phone may hold the meal's only photo. */
@@ -97,7 +97,7 @@ export function storeRecords(
 
 /** Guards a late write, such as an Undo, against restoring content of a deleted profile. */
 export function assertProfileExists(database: Database, profileId: string): void {
-  if (!findRecord(database, 'profile', profileId)) {
+  if (!hasProfile(database, profileId)) {
     throw new Error(`No profile has id ${profileId}`);
   }
 }

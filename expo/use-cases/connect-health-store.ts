@@ -1,5 +1,5 @@
 import { deleteCachedDays } from '@/db/health-cache/cached-days';
-import { findRecord } from '@/db/record-queries';
+import { hasProfile } from '@/db/record-queries';
 
 import { refreshHealthDays } from './fetch-health-days';
 import { bindHealthProfile, getHealthProfileId, unbindHealthProfile } from './health-binding';
@@ -21,7 +21,7 @@ export function disconnectHealthStore(session: Session): void {
 
 export function disconnectDeletedHealthProfile(session: Session): void {
   const profileId = getHealthProfileId(session, session.accountId);
-  if (profileId !== null && !findRecord(session.database, 'profile', profileId)) {
+  if (profileId !== null && !hasProfile(session.database, profileId)) {
     disconnectHealthStore(session);
   }
 }

@@ -5,7 +5,7 @@ import { inferMealType } from '@miska/core/meals/meal-type';
 
 import { type Database, runTransaction } from '@/db/database';
 import { createMeal } from '@/db/meals';
-import { listProfiles } from '@/db/profiles';
+import { hasProfile } from '@/db/record-queries';
 import { getSyncState } from '@/db/sync-state';
 import { recordWatchReceipt } from '@/db/watch-receipts';
 import { saveWaterEntry } from '@/db/water-entries';
@@ -16,7 +16,7 @@ import { readWatchInbox } from './watch-inbox';
 /** Discards a message for a deleted profile. */
 function storeMessage(database: Database, message: WatchMessage): void {
   const { profileId } = message;
-  if (!listProfiles(database).some((profile) => profile.id === profileId)) {
+  if (!hasProfile(database, profileId)) {
     return;
   }
   const timestamp = createTimestampAtOffset(message.occurredAtMs, message.utcOffsetMinutes);

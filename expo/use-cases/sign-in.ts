@@ -3,7 +3,7 @@ import type { SignInResponse } from '@miska/core/contract/auth';
 
 import { getAccount, hasAccount, storeAccount, updateAccount } from '@/db/account-cache';
 import { runTransaction } from '@/db/database';
-import { listProfiles } from '@/db/profiles';
+import { hasProfile } from '@/db/record-queries';
 import { getDeviceTimeZone } from '@/i18n/device-locale';
 import type { Preferences } from '@/stores/preferences-store';
 
@@ -39,7 +39,7 @@ async function completeSignIn(
   }
   // The stored `activeProfileId` can belong to the account that was signed in before.
   const storedProfileId = preferencesStore.getState().activeProfileId;
-  if (!listProfiles(database).some((profile) => profile.id === storedProfileId)) {
+  if (storedProfileId === null || !hasProfile(database, storedProfileId)) {
     preferencesStore.setState({ activeProfileId });
   }
   preferencesStore.setState({ onboardingChoices: {} });
