@@ -69,12 +69,20 @@ function suggestWaterMl(age: number, sex: Sex): number {
   return age <= 13 ? 1800 : 2000;
 }
 
-function createTargets(kcal: number, age: number, sex: Sex): SuggestedTargets {
+export function calculateMacroTargets(
+  kcal: number,
+): Pick<GoalTargets, 'proteinG' | 'carbsG' | 'fatG'> {
   return {
-    kcal,
     proteinG: Math.round((kcal * ENERGY_SHARES.protein) / KCAL_PER_GRAM.protein),
     carbsG: Math.round((kcal * ENERGY_SHARES.carbs) / KCAL_PER_GRAM.carbs),
     fatG: Math.round((kcal * ENERGY_SHARES.fat) / KCAL_PER_GRAM.fat),
+  };
+}
+
+function createTargets(kcal: number, age: number, sex: Sex): SuggestedTargets {
+  return {
+    kcal,
+    ...calculateMacroTargets(kcal),
     waterMl: suggestWaterMl(age, sex),
   };
 }

@@ -1,6 +1,7 @@
 import type { LocalDate } from '@miska/core/calendar/local-date';
 import type { SyncRecord } from '@miska/core/contract/sync';
 import { deriveGoalId } from '@miska/core/profiles/goal';
+import { calculateMacroTargets } from '@miska/core/profiles/goal-suggestion';
 
 import { createTimestamp, type ProfileContext } from './profile-context';
 
@@ -24,9 +25,7 @@ export function generateGoals(
       data: {
         effectiveDate,
         kcal,
-        proteinG: Math.round((kcal * 0.2) / 4),
-        carbsG: Math.round((kcal * 0.5) / 4),
-        fatG: Math.round((kcal * 0.3) / 9),
+        ...calculateMacroTargets(kcal),
         waterMl: member.waterMl,
         steps: 8000,
       },
